@@ -1,0 +1,1 @@
+export type ParseResult<Value, ErrorCode extends string = string> = { value: Value } | { errorCode: ErrorCode };
