@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isSaleBalanced } from '../sales/saleInvariants';
 import { accountSchema, deletedAccountSchema } from './account';
 import { networkLinkSchema, networkProductSchema, networkSchema, ownProductSchema, storeItemSchema } from './catalog';
 import { customerSchema, repurchasePreferenceSchema } from './customer';
@@ -14,7 +15,10 @@ export const ACCOUNT_DOCUMENT_ID = 'current';
 export const COLLECTION_SCHEMAS = {
   account: z.union([accountSchema, deletedAccountSchema]),
   customers: z.union([customerSchema, tombstoneSchema]),
-  sales: z.union([saleSchema, tombstoneSchema]),
+  sales: z.union([
+    saleSchema.refine(isSaleBalanced, 'lines, instalments and payments must agree with totalCents'),
+    tombstoneSchema,
+  ]),
   orders: z.union([orderSchema, tombstoneSchema]),
   ownProducts: z.union([ownProductSchema, tombstoneSchema]),
   storeItems: storeItemSchema,

@@ -1,0 +1,78 @@
+/** Trims `text` and reduces each run of whitespace to one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function removeDiacritics(text: string): string {
+  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Returns the key by which `text` is searched and sorted: lower case, without accents. */
+export function normalizeSearchText(text: string): string {
+  return removeDiacritics(text).toLowerCase();
+}
+
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/** Returns whether `searchText`, already normalized, contains every term, in any order. */
+export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
+  for (const term of terms) {
+    if (!searchText.includes(term)) return false;
+  }
+  return true;
+}
+
+/** Compares by code unit, for precomputed keys and dates. `localeCompare` is very slow on Hermes. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Returns `text` as lower-case letters and digits joined by hyphens. */
+export function slugifyText(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/[^a-z0-9]+/g, '-')
+    .replace(/^-|-$/g, '');
+}
+
+const NAME_WORD_PATTERN = /\p{L}[\p{L}\p{M}'’]*/gu;
+
+/** Returns the first run of letters in `name`, so never a digit or an emoji, or '' when there is none. */
+export function getFirstName(name: string): string {
+  return name.match(NAME_WORD_PATTERN)?.[0] ?? '';
+}
+
+/** Returns the initials of the first two words of `name`, particles aside. */
+export function getInitials(name: string): string {
+  const words = (name.match(NAME_WORD_PATTERN) ?? []).filter((word) => !/^(d[aeo]s?|e)$/.test(word));
+  return words
+    .slice(0, 2)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
+}
+
+/** "Oi, Ana!", or "Oi!" when `name` has no letters. */
+export function formatGreeting(name: string): string {
+  const firstName = getFirstName(name);
+  return firstName ? `Oi, ${firstName}!` : 'Oi!';
+}
+
+/** "1.234". */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
+}
+
+/** "1 cliente", "1.200 clientes". */
+export function formatCount(count: number, singular: string, plural: string): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "Ana, Bia e Carla". Past `maxItemCount`: "Ana, Bia e mais 3". */
+export function formatList(items: readonly string[], maxItemCount = Infinity): string {
+  const parts =
+    items.length > maxItemCount ? [...items.slice(0, maxItemCount), `mais ${items.length - maxItemCount}`] : items;
+  return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} e ${parts[parts.length - 1]}`;
+}
