@@ -1,0 +1,157 @@
+import type { CalendarDate } from '../calendarDate';
+import { CodedError } from '../codedError';
+import type { Payment, SaleFields } from '../documents/sale';
+import { buildInstalments, type InstalmentPlan } from '../instalments';
+import {
+  calculateBalanceCents,
+  calculatePaidCents,
+  listInstalmentBalances,
+  listUnpaidInstalments,
+} from './saleBalance';
+
+export type NewPayment = Omit<Payment, 'instalmentNumber'>;
+
+interface MarkInstalmentPaid {
+  name: 'markInstalmentPaid';
+  instalmentNumber: number;
+  /** The instalment's full amount as the screen showed it, to detect an edit made on another phone. */
+  instalmentAmountCents: number;
+  /** Its `amountCents` is the instalment's balance as the screen showed it. */
+  payment: NewPayment;
+}
+
+interface RecordPayment {
+  name: 'recordPayment';
+  payment: NewPayment;
+  /** Paid first. The rest goes to the oldest due dates. */
+  instalmentNumber?: number;
+}
+
+interface EditSale {
+  name: 'editSale';
+  fields: Partial<Pick<SaleFields, 'customerId' | 'date' | 'method' | 'lines' | 'discountCents' | 'totalCents'>>;
+  /** Splits the unpaid rest when `isPlanChanged` or the total changes. Otherwise the instalments stay. */
+  plan: InstalmentPlan;
+  isPlanChanged: boolean;
+}
+
+/** A change that runs on the server's current sale, so that it keeps what another phone did meanwhile. */
+export type SaleCommand =
+  | MarkInstalmentPaid
+  | RecordPayment
+  | EditSale
+  /** With `instalmentNumber`, removes only that instalment's part of the payment. */
+  | { name: 'removePayment'; paymentId: string; instalmentNumber?: number }
+  | { name: 'editPayment'; paymentId: string; fields: Partial<Pick<Payment, 'paidDate' | 'method'>> }
+  | { name: 'moveDueDate'; instalmentNumber: number; dueDate: CalendarDate };
+
+/** Returns `sale` after `command`. Throws a `CodedError` with a `WriteErrorCode` when the command does not fit. */
+export function applySaleCommand(sale: SaleFields, command: SaleCommand): SaleFields {
+  switch (command.name) {
+    case 'markInstalmentPaid':
+      return markInstalmentPaid(sale, command);
+    case 'recordPayment':
+      return recordPayment(sale, command.payment, command.instalmentNumber);
+    case 'editSale':
+      return editSale(sale, command);
+    case 'removePayment':
+      return removePayment(sale, command.paymentId, command.instalmentNumber);
+    case 'editPayment':
+      return editPayment(sale, command.paymentId, command.fields);
+    case 'moveDueDate':
+      return moveDueDate(sale, command.instalmentNumber, command.dueDate);
+  }
+}
+
+function markInstalmentPaid(
+  sale: SaleFields,
+  { instalmentNumber, instalmentAmountCents, payment }: MarkInstalmentPaid,
+): SaleFields {
+  const instalment = listInstalmentBalances(sale).find((candidate) => candidate.instalmentNumber === instalmentNumber);
+  // After an edit the instalment is a different one, but the money was still received.
+  if (instalment?.amountCents !== instalmentAmountCents) return recordPayment(sale, payment, instalmentNumber);
+
+  // Capping the amount makes two phones that mark one instalment count it once.
+  const amountCents = Math.min(payment.amountCents, instalment.balanceCents);
+  return recordPayment(sale, { ...payment, amountCents }, instalmentNumber);
+}
+
+function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNumber?: number): SaleFields {
+  const balanceCents = calculateBalanceCents(sale);
+  if (payment.amountCents > balanceCents) {
+    throw new CodedError(
+      'paymentExceedsBalance',
+      `amountCents ${payment.amountCents} exceeds balanceCents ${balanceCents}`,
+      { balanceCents },
+    );
+  }
+  const unpaidInstalments = listUnpaidInstalments(sale);
+  const orderedInstalments = [
+    ...unpaidInstalments.filter(({ instalmentNumber }) => instalmentNumber === firstInstalmentNumber),
+    ...unpaidInstalments.filter(({ instalmentNumber }) => instalmentNumber !== firstInstalmentNumber),
+  ];
+
+  const payments = [...sale.payments];
+  let remainingCents = payment.amountCents;
+  for (const instalment of orderedInstalments) {
+    if (remainingCents === 0) break;
+    const amountCents = Math.min(remainingCents, instalment.balanceCents);
+    payments.push({ ...payment, instalmentNumber: instalment.instalmentNumber, amountCents });
+    remainingCents -= amountCents;
+  }
+  return { ...sale, payments };
+}
+
+function removePayment(sale: SaleFields, paymentId: string, instalmentNumber?: number): SaleFields {
+  const isRemoved = (payment: Payment): boolean =>
+    payment.paymentId === paymentId &&
+    (instalmentNumber === undefined || payment.instalmentNumber === instalmentNumber);
+  return { ...sale, payments: sale.payments.filter((payment) => !isRemoved(payment)) };
+}
+
+function editPayment(sale: SaleFields, paymentId: string, fields: Partial<Payment>): SaleFields {
+  if (!sale.payments.some((payment) => payment.paymentId === paymentId)) {
+    throw new CodedError('paymentMissing', `The sale has no payment with paymentId ${paymentId}`);
+  }
+  return {
+    ...sale,
+    payments: sale.payments.map((payment) => (payment.paymentId === paymentId ? { ...payment, ...fields } : payment)),
+  };
+}
+
+function moveDueDate(sale: SaleFields, instalmentNumber: number, dueDate: CalendarDate): SaleFields {
+  if (!sale.instalments.some((instalment) => instalment.instalmentNumber === instalmentNumber)) {
+    throw new CodedError('instalmentMissing', `The sale has no instalment with instalmentNumber ${instalmentNumber}`);
+  }
+  return {
+    ...sale,
+    instalments: sale.instalments.map((instalment) =>
+      instalment.instalmentNumber === instalmentNumber ? { ...instalment, dueDate } : instalment,
+    ),
+  };
+}
+
+function editSale(sale: SaleFields, { fields, plan, isPlanChanged }: EditSale): SaleFields {
+  const editedSale = { ...sale, ...fields };
+  if (!isPlanChanged && editedSale.totalCents === sale.totalCents) return editedSale;
+
+  const paidCents = calculatePaidCents(sale);
+  if (editedSale.totalCents < paidCents) {
+    throw new CodedError('totalBelowPaid', `totalCents ${editedSale.totalCents} is below paidCents ${paidCents}`, {
+      paidCents,
+    });
+  }
+  // An instalment with payments keeps its number, which queued commands refer to, and shrinks to what was paid.
+  const paidInstalments = listInstalmentBalances(sale)
+    .filter(({ payments }) => payments.length > 0)
+    .map(({ instalmentNumber, dueDate, payments }) => ({
+      instalmentNumber,
+      amountCents: calculatePaidCents({ payments }),
+      dueDate,
+    }));
+  const lastPaidNumber = Math.max(0, ...paidInstalments.map(({ instalmentNumber }) => instalmentNumber));
+  const unpaidInstalments = buildInstalments({ ...plan, totalCents: editedSale.totalCents - paidCents }).map(
+    (instalment) => ({ ...instalment, instalmentNumber: lastPaidNumber + instalment.instalmentNumber }),
+  );
+  return { ...editedSale, instalments: [...paidInstalments, ...unpaidInstalments] };
+}
