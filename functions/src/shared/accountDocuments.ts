@@ -1,0 +1,36 @@
+import type { CallableErrorCode } from '@freguesia/domain/callableApi';
+import { CodedError } from '@freguesia/domain/codedError';
+import type { Account, DeletedAccount } from '@freguesia/domain/documents/account';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+export function getAccountReference(firestore: Firestore, accountId: string): DocumentReference {
+  return firestore.collection('accounts').doc(accountId);
+}
+
+/** The document holds `{ accountId }`, and outlives its account, so that nobody inherits a store's shared links. */
+export function getStoreSlugReference(firestore: Firestore, storeSlug: string): DocumentReference {
+  return firestore.collection('storeSlugs').doc(storeSlug);
+}
+
+/** Returns the id of the account that claimed `storeSlug`, which must already match `storeSlugSchema`. */
+export async function findAccountIdBySlug(firestore: Firestore, storeSlug: string): Promise<string | undefined> {
+  const snapshot = await getStoreSlugReference(firestore, storeSlug).get();
+  return snapshot.get('accountId');
+}
+
+export async function readAccount(
+  firestore: Firestore,
+  accountId: string,
+): Promise<Account | DeletedAccount | undefined> {
+  const snapshot = await getAccountReference(firestore, accountId).get();
+  return snapshot.data() as Account | DeletedAccount | undefined;
+}
+
+/** Rejects with the `CodedError` `accountInactive` when the account is missing, suspended or deleted. */
+export async function requireActiveAccount(firestore: Firestore, accountId: string): Promise<Account> {
+  const account = await readAccount(firestore, accountId);
+  if (account?.status !== 'active') {
+    throw new CodedError<CallableErrorCode>('accountInactive', `Account status is ${account?.status ?? 'missing'}`);
+  }
+  return account;
+}
