@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type { Dependencies } from '../dependencies';
 
 /** Each stage of a send fails before the app's own timeout on the call. */
@@ -16,18 +15,20 @@ export interface SmtpSettings {
 
 /** Returns the `sendEmail` dependency. */
 export function createSmtpMailer({ host, port, fromAddress, credentials }: SmtpSettings): Dependencies['sendEmail'] {
-  const transport = createTransport({
-    host,
-    port,
-    secure: port === IMPLICIT_TLS_PORT,
-    requireTLS: credentials !== undefined,
-    auth: credentials && { user: credentials.user, pass: credentials.password },
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
   return async (message) => {
+    // Loaded on first use, to keep it out of the cold start of the functions that send nothing.
+    const { createTransport } = await import('nodemailer');
+    const transport = createTransport({
+      host,
+      port,
+      secure: port === IMPLICIT_TLS_PORT,
+      requireTLS: credentials !== undefined,
+      auth: credentials && { user: credentials.user, pass: credentials.password },
+      dnsTimeout: SMTP_TIMEOUT_MS,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
     await transport.sendMail({ ...message, from: { name: 'Freguesia', address: fromAddress } });
   };
 }

@@ -40,7 +40,7 @@ async function writeIfUnchanged({ ref, updateTime }: DocumentSnapshot, fields: o
 }
 
 /** Returns whether Firestore refused a write because another writer created, changed or deleted its document. */
-export function isWriteConflict(error: unknown): boolean {
+function isWriteConflict(error: unknown): boolean {
   const { ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND, ABORTED } = GrpcStatus;
   return [ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND, ABORTED].includes((error as { code: GrpcStatus }).code);
 }
