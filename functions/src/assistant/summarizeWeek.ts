@@ -1,0 +1,83 @@
+import { groupBy, sumBy } from '@freguesia/domain/arrays';
+import { isInPeriod } from '@freguesia/domain/calendarDate';
+import type { Sale } from '@freguesia/domain/documents/sale';
+import { getFirstName } from '@freguesia/domain/text';
+import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { AssistantContext } from './assistantContext';
+import { parseSale, resolveCustomer } from './customerHistory';
+import { WEEKLY_INSTRUCTIONS } from './instructions';
+import { validateReplyText } from './modelReply';
+import { redactProductName } from './redactProductName';
+import { formatWeeklyFigures, getWeekPeriod } from './weeklyFigures';
+
+const SALES_PAGE_SIZE = 2000;
+const MAX_BUYER_COUNT = 20;
+const MAX_LINES_PER_BUYER = 10;
+
+interface Buyer {
+  /** '' for a deleted customer. */
+  name: string;
+  sales: Sale[];
+}
+
+/** Returns the figures of the last seven days and, if they had sales, the model's account of who bought what. */
+export async function summarizeWeek(context: AssistantContext): Promise<string> {
+  const { account, accountReference, today } = context;
+  const sales = await readAllSales(accountReference);
+  const figuresText = formatWeeklyFigures(sales, today);
+
+  const week = getWeekPeriod(today);
+  const weekSales = sales.filter((sale) => sale.kind === 'sale' && isInPeriod(sale.date, week));
+  if (weekSales.length === 0) return figuresText;
+
+  const buyers = await listTopBuyers(accountReference, weekSales);
+  const customers = buyers.map((buyer) => ({
+    firstName: getFirstName(buyer.name),
+    purchases: buyer.sales
+      .flatMap((sale) => sale.lines)
+      .slice(0, MAX_LINES_PER_BUYER)
+      .map((line) => ({
+        productName: redactProductName(line, [buyer.name, account.displayName]),
+        quantity: line.quantity,
+      })),
+  }));
+  const reply = await context.promptModel(WEEKLY_INSTRUCTIONS, { kind: 'weekly', customers });
+  return `${figuresText}\n\n${validateReplyText(reply)}`;
+}
+
+/** Balances and payment dates cannot be queried, so the totals need every sale. Paging frees the large snapshots. */
+async function readAllSales(accountReference: DocumentReference): Promise<Sale[]> {
+  const firstPage = accountReference.collection('sales').limit(SALES_PAGE_SIZE);
+  const sales: Sale[] = [];
+  let cursor: QueryDocumentSnapshot | undefined;
+  do {
+    const { docs } = await (cursor ? firstPage.startAfter(cursor) : firstPage).get();
+    sales.push(...docs.flatMap((snapshot) => parseSale(snapshot) ?? []));
+    cursor = docs[SALES_PAGE_SIZE - 1];
+  } while (cursor);
+  return sales;
+}
+
+/** Groups `sales` by customer, following merges, and returns those who spent most first. */
+async function listTopBuyers(accountReference: DocumentReference, sales: readonly Sale[]): Promise<Buyer[]> {
+  const salesByCustomerId = groupBy(sales, (sale) => sale.customerId);
+  const groups = await Promise.all(
+    [...salesByCustomerId].map(async ([customerId, customerSales]) => {
+      const customer = await resolveCustomer(accountReference, customerId);
+      return { id: customer?.id ?? customerId, name: customer?.name ?? '', sales: customerSales };
+    }),
+  );
+
+  const buyersById = new Map<string, Buyer>();
+  for (const group of groups) {
+    const earlierSales = buyersById.get(group.id)?.sales ?? [];
+    buyersById.set(group.id, { name: group.name, sales: [...earlierSales, ...group.sales] });
+  }
+  return [...buyersById.values()]
+    .sort((left, right) => calculateSpentCents(right) - calculateSpentCents(left))
+    .slice(0, MAX_BUYER_COUNT);
+}
+
+function calculateSpentCents(buyer: Buyer): number {
+  return sumBy(buyer.sales, (sale) => sale.totalCents);
+}
