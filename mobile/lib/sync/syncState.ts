@@ -13,7 +13,7 @@ export interface MutationDraft {
 }
 
 export interface MutationFailure {
-  /** A `WriteErrorCode`, or `permissionDenied` when the security rules refused. */
+  /** A `WriteErrorCode`, `permissionDenied` (the security rules refused) or `unreadableMutation` (corrupt storage). */
   errorCode: string;
   details: ErrorDetails;
 }
@@ -39,6 +39,8 @@ export interface SyncState {
   unsentMutations: readonly QueuedMutation[];
   /** The status of each document that `unsentMutations` write, by document path. */
   documentStatuses: ReadonlyMap<string, DocumentSyncStatus>;
+  /** Documents whose server version fails its schema. `collections` has their last valid version, if any. */
+  invalidDocumentPaths: readonly string[];
   isOnline: boolean;
   /** True while pulls fail and are being retried. */
   hasPullError: boolean;
