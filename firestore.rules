@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Whatever no rule allows is denied: storeSlugs, signInCodes, rateLimits and accountDeletions are the server's alone.
+// Whatever no rule allows is denied, so a collection that is not named here is the server's alone.
 // The field checks repeat the schemas of domain/documents, and the rules tests keep the two in step.
 service cloud.firestore {
   match /databases/{database}/documents {

@@ -1,16 +1,24 @@
 import { CALLABLE_REQUEST_SCHEMAS } from '@freguesia/domain/callableApi';
 import { FUNCTIONS_REGION } from '@freguesia/domain/functionsRegion';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, type CallableRequest, type HttpsFunction } from 'firebase-functions/https';
+import { onCall, type HttpsFunction } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import type { z } from 'zod';
 import { eraseAccount } from './account/accountDeletion';
 import { createAccount } from './account/createAccount';
 import { deleteAccount } from './account/deleteAccount';
+import { assist } from './assistant/assist';
+import { enableAssistant } from './assistant/enableAssistant';
+import { getAssistantProvider } from './assistant/getAssistantProvider';
 import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
+import { importCatalog } from './catalog/importCatalog';
+import { importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES } from './catalog/importCatalogApi';
 import type { Dependencies } from './dependencies';
-import { parseRequest, requireCallerId, runCallable } from './shared/callable';
+import { parseRequest, requireCallerId, requireCuratorId, runCallable } from './shared/callable';
+
+/** For the functions that write or delete tens of thousands of documents. */
+const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
 
 /**
  * Returns every function by its deployed name, for an entry point to export.
@@ -20,25 +28,23 @@ export function createFunctions(
   getDependencies: () => Dependencies,
   options: Pick<GlobalOptions, 'secrets' | 'maxInstances'> = {},
 ): Record<string, unknown> {
-  const baseOptions = { ...options, region: FUNCTIONS_REGION };
-
-  function defineCallable(handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>): HttpsFunction {
-    return onCall(baseOptions, (request) => runCallable(() => handleRequest(request)));
-  }
+  const baseOptions = { ...options, region: FUNCTIONS_REGION, memory: '512MiB' } as const;
 
   function definePublicCallable<Schema extends z.ZodType>(
     schema: Schema,
     handler: (dependencies: Dependencies, request: z.output<Schema>) => Promise<unknown>,
   ): HttpsFunction {
-    return defineCallable((request) => handler(getDependencies(), parseRequest(request, schema)));
+    return onCall(baseOptions, (request) =>
+      runCallable(() => handler(getDependencies(), parseRequest(request, schema))),
+    );
   }
 
   function defineSignedInCallable<Schema extends z.ZodType>(
     schema: Schema,
     handler: (dependencies: Dependencies, callerId: string, request: z.output<Schema>) => Promise<unknown>,
   ): HttpsFunction {
-    return defineCallable((request) =>
-      handler(getDependencies(), requireCallerId(request), parseRequest(request, schema)),
+    return onCall(baseOptions, (request) =>
+      runCallable(() => handler(getDependencies(), requireCallerId(request), parseRequest(request, schema))),
     );
   }
 
@@ -47,9 +53,20 @@ export function createFunctions(
     verifyCode: definePublicCallable(CALLABLE_REQUEST_SCHEMAS.verifyCode, verifyCode),
     createAccount: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.createAccount, createAccount),
     deleteAccount: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.deleteAccount, deleteAccount),
+    getAssistantProvider: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.getAssistantProvider, getAssistantProvider),
+    enableAssistant: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.enableAssistant, enableAssistant),
+    assist: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.assist, assist),
+
+    importCatalog: onCall({ ...baseOptions, ...BULK_OPTIONS }, (request) =>
+      runCallable(() => {
+        const curatorId = requireCuratorId(request);
+        const importRequest = parseRequest(request, importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES);
+        return importCatalog(getDependencies(), curatorId, importRequest);
+      }),
+    ),
 
     eraseAccount: onDocumentCreated(
-      { ...baseOptions, document: 'accountDeletions/{accountId}', retry: true, timeoutSeconds: 540 },
+      { ...baseOptions, ...BULK_OPTIONS, document: 'accountDeletions/{accountId}', retry: true },
       ({ params }) => eraseAccount(getDependencies(), params.accountId),
     ),
   };
