@@ -1,0 +1,47 @@
+import { MAX_PRODUCT_NAME_LENGTH } from '@freguesia/domain/limits';
+import { collapseWhitespace, matchesSearchTerms, splitSearchTerms } from '@freguesia/domain/text';
+import type { ProductQuery, ProductResults, StoreProduct } from '@freguesia/web/storeApi';
+import { QUERY_PARAMETERS } from '@freguesia/web/storePaths';
+import { getCategoryKey, type Listing } from './listing';
+
+const PAGE_SIZE = 48;
+const RELATED_PRODUCT_COUNT = 4;
+
+export function parseProductQuery(parameters: URLSearchParams): ProductQuery {
+  const searchText = collapseWhitespace(parameters.get(QUERY_PARAMETERS.searchText) ?? '');
+  return {
+    // Cut by code point, since half of a surrogate pair cannot be put in a link.
+    searchText: [...searchText].slice(0, MAX_PRODUCT_NAME_LENGTH).join(''),
+    category: parameters.get(QUERY_PARAMETERS.category),
+    pageNumber: Number.parseInt(parameters.get(QUERY_PARAMETERS.pageNumber) ?? '', 10) || 1,
+  };
+}
+
+/** An old link still shows products: a category without matches is ignored, and the page number is clamped. */
+export function searchListing(listing: Listing, query: ProductQuery): ProductResults {
+  const terms = splitSearchTerms(query.searchText);
+  const textMatches = listing.entries.filter((entry) => matchesSearchTerms(entry.searchText, terms));
+  const matchedCategories = new Set(textMatches.map((entry) => entry.product.category));
+  const categories = listing.categories.filter((category) => matchedCategories.has(category));
+
+  const categoryKey = getCategoryKey(query.category ?? '');
+  const category = categories.find((candidate) => getCategoryKey(candidate) === categoryKey) ?? null;
+  const matches = category ? textMatches.filter((entry) => entry.product.category === category) : textMatches;
+
+  const pageCount = Math.max(1, Math.ceil(matches.length / PAGE_SIZE));
+  const pageNumber = Math.min(Math.max(query.pageNumber, 1), pageCount);
+  return {
+    query: { searchText: query.searchText, category, pageNumber },
+    categories,
+    products: matches.slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE).map((entry) => entry.product),
+    matchCount: matches.length,
+    pageCount,
+  };
+}
+
+export function listRelatedProducts(listing: Listing, { productRef, category }: StoreProduct): StoreProduct[] {
+  return listing.entries
+    .filter(({ product }) => product.category === category && product.productRef !== productRef)
+    .slice(0, RELATED_PRODUCT_COUNT)
+    .map((entry) => entry.product);
+}

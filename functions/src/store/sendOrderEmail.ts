@@ -1,0 +1,15 @@
+import { isTombstone } from '@freguesia/domain/documents/tombstone';
+import type { Dependencies } from '../dependencies';
+import { createFirestoreRepository } from './firestoreRepository';
+import { buildOrderEmail } from './orderEmail';
+
+/** E-mails the order to its reseller, unless she turned these e-mails off. Rejects when sending fails. */
+export async function sendOrderEmail(dependencies: Dependencies, accountId: string, orderId: string): Promise<void> {
+  const repository = createFirestoreRepository(dependencies);
+  const [account, order] = await Promise.all([
+    repository.readAccount(accountId),
+    repository.readOrder(accountId, orderId),
+  ]);
+  if (account?.status !== 'active' || !account.orderEmailsEnabled || !order || isTombstone(order)) return;
+  await dependencies.sendEmail(buildOrderEmail(account.email, order));
+}

@@ -1,0 +1,76 @@
+import { applyCartChanges, type CartLine } from '../cart';
+import { describeCartChanges, describeOrderFailure, type OrderFailure } from '../orderMessages';
+import type { CartChange, OrderReceipt } from '../storeApi';
+import { buildOrderPath } from '../storePaths';
+import { bindBackLink } from './backLink';
+import { saveCart } from './cartStore';
+import { bindCart } from './cartView';
+import { bindCheckoutFields, validateCheckoutFields } from './checkoutForm';
+import { getElement } from './dom';
+import { basePath, storeSlug } from './pageSettings';
+import { sendOrder } from './sendOrder';
+import { readShopperState, updateShopperState } from './shopperStorage';
+
+const controls = getElement<HTMLFieldSetElement>('#checkout-controls');
+const changesPanel = getElement('#cart-changes');
+const submitBar = getElement('#submit-bar');
+const submitButton = getElement('#submit-button');
+const submitError = getElement('#submit-error');
+const whatsappFallback = getElement('#whatsapp-fallback');
+
+async function submitOrder(event: Event): Promise<void> {
+  event.preventDefault();
+  const values = validateCheckoutFields();
+  if (!values) return;
+
+  const { lines } = readShopperState();
+  showSending();
+  const reply = await sendOrder(values, lines);
+  if ('orderId' in reply) {
+    completeOrder(reply, lines);
+    return;
+  }
+  controls.disabled = false;
+  if (reply.errorCode === 'orderDeleted') updateShopperState({ pendingOrder: null });
+  if (reply.errorCode === 'cartChanged') showCartChanges(lines, reply.changes);
+  else showFailure(reply);
+}
+
+function showSending(): void {
+  controls.disabled = true;
+  changesPanel.hidden = true;
+  whatsappFallback.hidden = true;
+  submitBar.hidden = false;
+  submitError.textContent = '';
+  submitButton.textContent = 'Enviando…';
+}
+
+function completeOrder({ orderId }: OrderReceipt, orderedLines: CartLine[]): void {
+  const checkoutValues = { ...readShopperState().checkoutValues, note: '' };
+  updateShopperState({ lines: [], lastOrderLines: orderedLines, pendingOrder: null, checkoutValues });
+  location.replace(buildOrderPath(basePath, storeSlug, orderId));
+}
+
+function showCartChanges(lines: readonly CartLine[], changes: readonly CartChange[]): void {
+  const items = describeCartChanges(lines, changes).map((textContent) =>
+    Object.assign(document.createElement('li'), { textContent }),
+  );
+  getElement('#cart-change-list').replaceChildren(...items);
+  saveCart(applyCartChanges(lines, changes));
+  submitBar.hidden = true;
+  changesPanel.hidden = false;
+  changesPanel.focus();
+  window.scrollTo(0, 0);
+}
+
+function showFailure(failure: OrderFailure): void {
+  submitError.textContent = describeOrderFailure(failure);
+  whatsappFallback.hidden = !('retryAfterSeconds' in failure);
+  submitButton.textContent = 'Tentar de novo';
+  submitButton.focus();
+}
+
+bindCart();
+bindCheckoutFields();
+bindBackLink();
+getElement('#checkout-form').addEventListener('submit', submitOrder);

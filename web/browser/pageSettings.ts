@@ -1,0 +1,2 @@
+/** `renderDocument` sets these on the body. */
+export const { basePath = '', storeSlug = '' } = document.body.dataset;

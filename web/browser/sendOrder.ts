@@ -1,0 +1,41 @@
+import type { CartLine } from '../cart';
+import type { CheckoutValues } from '../checkoutFields';
+import type { OrderFailure } from '../orderMessages';
+import type { OrderReceipt, OrderRequest } from '../storeApi';
+import { buildApiPath } from '../storePaths';
+import { fetchText } from './fetchText';
+import { basePath, storeSlug } from './pageSettings';
+import { readShopperState, updateShopperState } from './shopperStorage';
+
+const IDEMPOTENCY_KEY_BYTES = 16;
+
+export async function sendOrder(
+  values: CheckoutValues,
+  cartLines: readonly CartLine[],
+): Promise<OrderReceipt | OrderFailure> {
+  const lines = cartLines.map(({ productRef, quantity, unitPriceCents }) => ({ productRef, quantity, unitPriceCents }));
+  const content = { ...values, lines };
+  const request: OrderRequest = { ...content, idempotencyKey: getIdempotencyKey(JSON.stringify(content)) };
+  try {
+    const replyText = await fetchText(`${buildApiPath(basePath, storeSlug)}/orders`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(request),
+    });
+    return JSON.parse(replyText);
+  } catch {
+    return { errorCode: 'unreachable' };
+  }
+}
+
+/** Returns the same key for the same `fingerprint`, also after a reload, until an order succeeds. */
+function getIdempotencyKey(fingerprint: string): string {
+  const { pendingOrder } = readShopperState();
+  if (pendingOrder?.fingerprint === fingerprint) return pendingOrder.idempotencyKey;
+
+  // `crypto.randomUUID` is newer than the oldest supported browsers.
+  const bytes = crypto.getRandomValues(new Uint8Array(IDEMPOTENCY_KEY_BYTES));
+  const idempotencyKey = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  updateShopperState({ pendingOrder: { idempotencyKey, fingerprint } });
+  return idempotencyKey;
+}
