@@ -1,0 +1,12 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Services } from './lib/services';
+import { ServicesContext } from './lib/servicesContext';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={require.context('./app')} />
+    </ServicesContext>
+  );
+}

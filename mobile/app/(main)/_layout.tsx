@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FORM_SCREEN_OPTIONS, STACK_OPTIONS } from '../../components/shell/stackOptions';
+
+/** Keeps the tabs under a screen that a link or an alert opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="sales/new" options={FORM_SCREEN_OPTIONS} />
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../lib/theme';
+import { Icon } from './Icon';
+
+interface ProductPhotoProps {
+  url: string | null | undefined;
+  /** A thumbnail's side. Without it, the photo is a square as wide as its parent. */
+  size?: number;
+}
+
+/** Shows a placeholder when the photo is missing or fails to load. The product's name is always beside it. */
+export function ProductPhoto({ url, size }: ProductPhotoProps): ReactElement {
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  return (
+    <View aria-hidden style={[styles.frame, size ? { width: size, height: size } : styles.fullWidth]}>
+      {url && url !== failedUrl ? (
+        <Image
+          source={url}
+          recyclingKey={url}
+          contentFit="cover"
+          onError={() => setFailedUrl(url)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="package" size={size ? Math.round(size * 0.42) : 40} color="inputBorder" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.inset,
+  },
+  fullWidth: { width: '100%', aspectRatio: 1, borderRadius: radii.card },
+});

@@ -1,0 +1,94 @@
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  CurrentSheetContext,
+  SheetStackContext,
+  type CurrentSheet,
+  type SheetStack,
+} from '../../lib/overlays/sheetContext';
+import { SHEET_ANIMATION_MS } from './SheetFrame';
+
+interface SheetEntry {
+  id: number;
+  element: ReactElement;
+  isClosing: boolean;
+}
+
+/** Holds the open sheets, and renders them above `children`. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
+  const [entries, setEntries] = useState<SheetEntry[]>([]);
+  const nextId = useRef(0);
+  const topEntry = entries.filter((entry) => !entry.isClosing).pop();
+
+  const sheetStack = useMemo<SheetStack>(
+    () => ({
+      openSheet(element) {
+        Keyboard.dismiss();
+        const newEntry = { id: nextId.current++, element, isClosing: false };
+        // A double tap asks for the same sheet twice.
+        const isDuplicate = (entry: SheetEntry): boolean => !entry.isClosing && entry.element.type === element.type;
+        setEntries((current) => (current.some(isDuplicate) ? current : [...current, newEntry]));
+      },
+      closeAllSheets: () => setEntries((current) => current.map((entry) => ({ ...entry, isClosing: true }))),
+    }),
+    [],
+  );
+
+  return (
+    <SheetStackContext value={sheetStack}>
+      <View collapsable={false} aria-hidden={topEntry !== undefined} style={styles.screens}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <SheetLayer key={entry.id} entry={entry} isTop={entry === topEntry} setEntries={setEntries} />
+      ))}
+    </SheetStackContext>
+  );
+}
+
+interface SheetLayerProps {
+  entry: SheetEntry;
+  isTop: boolean;
+  setEntries: Dispatch<SetStateAction<SheetEntry[]>>;
+}
+
+function SheetLayer({ entry: { id, element, isClosing }, isTop, setEntries }: SheetLayerProps): ReactElement {
+  const currentSheet = useMemo<CurrentSheet>(
+    () => ({
+      isClosing,
+      closeSheet() {
+        Keyboard.dismiss();
+        setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)));
+      },
+    }),
+    [id, isClosing, setEntries],
+  );
+
+  useEffect(() => {
+    if (!isClosing) return;
+    const removeEntry = (): void => setEntries((current) => current.filter((entry) => entry.id !== id));
+    const timeoutId = setTimeout(removeEntry, SHEET_ANIMATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [id, isClosing, setEntries]);
+
+  return (
+    <View role="dialog" aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+      <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  // Absorbs the second tap of a double tap, which would hit the sheet's button again or the screen under it.
+  closing: { pointerEvents: 'box-only' },
+});

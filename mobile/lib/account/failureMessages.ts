@@ -1,0 +1,33 @@
+import { formatMoney } from '@freguesia/domain/money';
+import type { MutationFailure } from '../sync/syncState';
+
+/** Returns, in Portuguese, why a mutation was refused on the phone or on the server. */
+export function describeMutationFailure({ errorCode, details }: MutationFailure): string {
+  switch (errorCode) {
+    case 'paymentExceedsBalance':
+      return details.balanceCents === 0
+        ? 'Essa venda já está paga.'
+        : `O valor passa do que falta pagar: ${formatMoney(Number(details.balanceCents))}.`;
+    case 'totalBelowPaid':
+      return `O total não pode ficar abaixo do que já foi pago: ${formatMoney(Number(details.paidCents))}.`;
+    case 'orderAlreadyResolved':
+      return 'Esse pedido já virou venda ou foi recusado.';
+    case 'documentExists':
+      return 'Isso já foi salvo em outro celular.';
+    case 'documentDeleted':
+    case 'documentMissing':
+      return 'Esse registro não existe mais.';
+    case 'instalmentMissing':
+      return 'As parcelas dessa venda mudaram em outro celular.';
+    case 'paymentMissing':
+      return 'Esse pagamento foi desfeito em outro celular.';
+    case 'invalidDocument':
+      return 'Algum valor não confere ou passa do limite. Confira os dados.';
+    case 'permissionDenied':
+      return 'Sua conta não tinha permissão para salvar isso.';
+    case 'storageFailed':
+      return 'Não foi possível salvar no celular. Libere espaço e tente de novo.';
+    default:
+      return 'Não foi possível salvar. Tente de novo.';
+  }
+}

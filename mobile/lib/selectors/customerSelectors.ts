@@ -1,0 +1,46 @@
+import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Customer } from '@freguesia/domain/documents/customer';
+import { isTombstone } from '@freguesia/domain/documents/tombstone';
+import { findLiveDocument, listLiveDocuments } from './liveDocuments';
+import { memoizeSelector } from './memoizeSelector';
+
+type CustomerCollection = Pick<Collections, 'customers'>;
+
+const DELETED_CUSTOMER_NAME = 'Cliente removida';
+
+/** Returns the id of the customer that `customerId` was merged into, or `customerId` itself. */
+export function resolveCustomerId({ customers }: CustomerCollection, customerId: string): string {
+  // Two phones can merge two customers into each other, which forms a cycle.
+  const visitedIds: string[] = [];
+  let currentId = customerId;
+  while (!visitedIds.includes(currentId)) {
+    const document = customers.get(currentId);
+    if (!document || !isTombstone(document) || !document.mergedIntoCustomerId) break;
+    visitedIds.push(currentId);
+    currentId = document.mergedIntoCustomerId;
+  }
+  return currentId;
+}
+
+/** Follows merges. Returns null for a deleted or unknown customer. */
+export function findCustomer(collections: CustomerCollection, customerId: string): Customer | null {
+  return findLiveDocument(collections.customers, resolveCustomerId(collections, customerId));
+}
+
+export function getCustomerName(customer: Customer | null): string {
+  return customer?.name ?? DELETED_CUSTOMER_NAME;
+}
+
+const listCustomers = memoizeSelector((customers: Collections['customers']) => listLiveDocuments(customers));
+
+export function selectCustomers({ customers }: CustomerCollection): readonly Customer[] {
+  return listCustomers(customers);
+}
+
+const indexCustomersByPhone = memoizeSelector(
+  (customers: readonly Customer[]) => new Map(customers.map((customer) => [customer.phone, customer])),
+);
+
+export function findCustomerByPhone(collections: CustomerCollection, phone: string): Customer | null {
+  return indexCustomersByPhone(selectCustomers(collections)).get(phone) ?? null;
+}

@@ -1,0 +1,8 @@
+import { use, type Context } from 'react';
+
+/** Returns the value of `context`, and throws when the component is outside its provider. */
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}

@@ -1,0 +1,41 @@
+import { buildWhatsappUrl } from '@freguesia/domain/whatsappUrl';
+import { useShowToast } from './overlays/toastContext';
+import { useServices } from './servicesContext';
+
+/** Each action resolves to whether it worked, and shows a toast when it did not. */
+export interface SharingActions {
+  /** A null `phone` lets her pick the chat in WhatsApp. */
+  openWhatsapp(phone: string | null, text?: string): Promise<boolean>;
+  callPhone(phone: string): Promise<boolean>;
+  openUrl(url: string): Promise<boolean>;
+  shareText(text: string): Promise<boolean>;
+  copyText(text: string, successMessage: string): Promise<boolean>;
+}
+
+export function useSharing(): SharingActions {
+  const { sharing } = useServices();
+  const showToast = useShowToast();
+
+  async function reportFailure(action: Promise<void>, failureMessage: string): Promise<boolean> {
+    try {
+      await action;
+      return true;
+    } catch {
+      showToast({ message: failureMessage, isError: true });
+      return false;
+    }
+  }
+
+  return {
+    openWhatsapp: (phone, text) =>
+      reportFailure(sharing.openUrl(buildWhatsappUrl(phone, text)), 'Não foi possível abrir o WhatsApp.'),
+    callPhone: (phone) => reportFailure(sharing.openUrl(`tel:+${phone}`), 'Não foi possível fazer a ligação.'),
+    openUrl: (url) => reportFailure(sharing.openUrl(url), 'Não foi possível abrir o link.'),
+    shareText: (text) => reportFailure(sharing.shareText(text), 'Não foi possível compartilhar.'),
+    copyText: (text, message) =>
+      reportFailure(
+        sharing.copyText(text).then(() => showToast({ message })),
+        'Não foi possível copiar.',
+      ),
+  };
+}
