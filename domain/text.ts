@@ -7,9 +7,9 @@ export function removeDiacritics(text: string): string {
   return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
 }
 
-/** Returns the key by which `text` is searched and sorted: lower case, without accents. */
+/** Returns the key by which `text` is searched and sorted: lower case, without accents, with straight apostrophes. */
 export function normalizeSearchText(text: string): string {
-  return removeDiacritics(text).toLowerCase();
+  return removeDiacritics(text).toLowerCase().replace(/’/g, "'");
 }
 
 export function splitSearchTerms(query: string): string[] {
@@ -38,6 +38,8 @@ export function slugifyText(text: string): string {
 }
 
 const NAME_WORD_PATTERN = /\p{L}[\p{L}\p{M}'’]*/gu;
+const PARTICLE_PATTERN = /^(d[aeo]s?|e)$/i;
+const TITLE_PATTERN = /^(d|dona|seu|sra?|dra?|profa?|tia|tio|vó|irmã|pastora?)$/i;
 
 /** Returns the first run of letters in `name`, so never a digit or an emoji, or '' when there is none. */
 export function getFirstName(name: string): string {
@@ -46,7 +48,9 @@ export function getFirstName(name: string): string {
 
 /** Returns the initials of the first two words of `name`, particles aside. */
 export function getInitials(name: string): string {
-  const words = (name.match(NAME_WORD_PATTERN) ?? []).filter((word) => !/^(d[aeo]s?|e)$/.test(word));
+  const words = (name.match(NAME_WORD_PATTERN) ?? []).filter(
+    (word, index) => index === 0 || !PARTICLE_PATTERN.test(word),
+  );
   return words
     .slice(0, 2)
     .map(([initial]) => initial)
@@ -54,10 +58,11 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
-/** "Oi, Ana!", or "Oi!" when `name` has no letters. */
+/** "Oi, Ana!", "Oi, Dona Cida!" when `name` starts with a title, or "Oi!" when it has no letters. */
 export function formatGreeting(name: string): string {
-  const firstName = getFirstName(name);
-  return firstName ? `Oi, ${firstName}!` : 'Oi!';
+  const [firstWord, secondWord] = name.match(NAME_WORD_PATTERN) ?? [];
+  if (!firstWord) return 'Oi!';
+  return secondWord && TITLE_PATTERN.test(firstWord) ? `Oi, ${firstWord} ${secondWord}!` : `Oi, ${firstWord}!`;
 }
 
 /** "1.234". */

@@ -3,6 +3,8 @@
  * The host is api.whatsapp.com because the wa.me redirect is reported to corrupt emoji.
  */
 export function buildWhatsappUrl(phone: string | null, text = ''): string {
-  const parameters = [phone && `phone=${phone}`, text && `text=${encodeURIComponent(text)}`];
+  // encodeURIComponent throws on a lone surrogate, which a length limit leaves when it cuts an emoji in half.
+  const encodedText = encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, ''));
+  const parameters = [phone && `phone=${phone}`, encodedText && `text=${encodedText}`];
   return `https://api.whatsapp.com/send?${parameters.filter(Boolean).join('&')}`;
 }

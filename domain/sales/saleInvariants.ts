@@ -12,6 +12,7 @@ export function isSaleBalanced(sale: SaleFields): boolean {
       : calculateSubtotalCents(sale.lines) - sale.discountCents === sale.totalCents;
   return (
     linesMatchTotal &&
+    new Set(instalments.map(({ instalmentNumber }) => instalmentNumber)).size === instalments.length &&
     sumBy(instalments, ({ amountCents }) => amountCents) === sale.totalCents &&
     sumBy(instalments, ({ balanceCents }) => balanceCents) === calculateBalanceCents(sale) &&
     instalments.every(({ balanceCents }) => balanceCents >= 0)

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  collapseWhitespace,
+  compareText,
+  formatCount,
+  formatGreeting,
+  formatInteger,
+  formatList,
+  getFirstName,
+  getInitials,
+  matchesSearchTerms,
+  normalizeSearchText,
+  slugifyText,
+  splitSearchTerms,
+} from './text';
+
+for (const [formatInput, input, expected] of [
+  [collapseWhitespace, ' Ana \u00a0 Souza ', 'Ana Souza'],
+  [normalizeSearchText, 'CONCEIÇÃO', 'conceicao'],
+  [normalizeSearchText, 'Le\u0301ia', 'leia'],
+  [normalizeSearchText, 'D’Ávila', "d'avila"],
+  [slugifyText, ' Márcia & Cia. 💄', 'marcia-cia'],
+  [getFirstName, '🌸 Érica Matos', 'Érica'],
+  [getFirstName, 'Ana11900000142', 'Ana'],
+  [getFirstName, '(11) 90000-0142', ''],
+  [getInitials, 'Ana Beatriz Souza', 'AB'],
+  [getInitials, 'érica', 'É'],
+  [getInitials, 'Maria da Silva', 'MS'],
+  [getInitials, 'MARIA DOS SANTOS', 'MS'],
+  [getInitials, 'E. Matos', 'EM'],
+  [getInitials, '🌸', ''],
+  [formatGreeting, 'Ana Beatriz Souza', 'Oi, Ana!'],
+  [formatGreeting, 'Dona Cida Ramos', 'Oi, Dona Cida!'],
+  [formatGreeting, 'Tia', 'Oi, Tia!'],
+  [formatGreeting, '🌸', 'Oi!'],
+  [formatInteger, 999, '999'],
+  [formatInteger, 1_234_567, '1.234.567'],
+  [formatInteger, -123_456, '-123.456'],
+]) {
+  test(`${formatInput.name} returns "${expected}" for "${input}"`, () => {
+    assert.equal(formatInput(input), expected);
+  });
+}
+
+for (const [query, expected] of [
+  [' SOUZA  âna', true],
+  ['', true],
+  ['ana lima', false],
+]) {
+  test(`matchesSearchTerms returns ${expected} for the query "${query}"`, () => {
+    assert.equal(matchesSearchTerms('ana beatriz souza', splitSearchTerms(query)), expected);
+  });
+}
+
+test('compareText sorts in ascending order', () => {
+  assert.deepEqual(['bia', 'ana', 'bia', 'ana lu'].sort(compareText), ['ana', 'ana lu', 'bia', 'bia']);
+});
+
+for (const [count, expected] of [
+  [0, '0 clientes'],
+  [1, '1 cliente'],
+  [1200, '1.200 clientes'],
+]) {
+  test(`formatCount returns "${expected}"`, () => {
+    assert.equal(formatCount(count, 'cliente', 'clientes'), expected);
+  });
+}
+
+for (const [items, expected] of [
+  [[], ''],
+  [['Ana'], 'Ana'],
+  [['Ana', 'Bia', 'Carla'], 'Ana, Bia e Carla'],
+]) {
+  test(`formatList returns "${expected}" for ${items.length} items`, () => {
+    assert.equal(formatList(items), expected);
+  });
+}
+
+test('formatList counts the items past maxItemCount', () => {
+  assert.equal(formatList(['Ana', 'Bia', 'Carla', 'Denise'], 2), 'Ana, Bia e mais 2');
+});
