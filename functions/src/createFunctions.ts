@@ -1,7 +1,8 @@
 import { CALLABLE_REQUEST_SCHEMAS } from '@freguesia/domain/callableApi';
 import { FUNCTIONS_REGION } from '@freguesia/domain/functionsRegion';
+import type { Express } from 'express';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, type HttpsFunction } from 'firebase-functions/https';
+import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import type { z } from 'zod';
 import { eraseAccount } from './account/accountDeletion';
@@ -16,9 +17,12 @@ import { importCatalog } from './catalog/importCatalog';
 import { importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES } from './catalog/importCatalogApi';
 import type { Dependencies } from './dependencies';
 import { parseRequest, requireCallerId, requireCuratorId, runCallable } from './shared/callable';
+import { runRetriedTrigger } from './shared/trigger';
+import { sendOrderEmail } from './store/sendOrderEmail';
 
 /** For the functions that write or delete tens of thousands of documents. */
 const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
+const ORDER_EMAIL_RETRY_MS = 3_600_000;
 
 /**
  * Returns every function by its deployed name, for an entry point to export.
@@ -29,6 +33,7 @@ export function createFunctions(
   options: Pick<GlobalOptions, 'secrets' | 'maxInstances'> = {},
 ): Record<string, unknown> {
   const baseOptions = { ...options, region: FUNCTIONS_REGION, memory: '512MiB' } as const;
+  let storeApp: Express | undefined;
 
   function definePublicCallable<Schema extends z.ZodType>(
     schema: Schema,
@@ -65,9 +70,28 @@ export function createFunctions(
       }),
     ),
 
+    loja: onRequest(baseOptions, async (request, response) => {
+      // Loaded on first use, to keep the store's pages out of the cold start of every other function.
+      const { createStoreApp } = await import('./store/createStoreApp');
+      storeApp ??= createStoreApp(getDependencies);
+      storeApp(request, response);
+    }),
+
+    sendOrderEmail: onDocumentCreated(
+      { ...baseOptions, document: 'accounts/{accountId}/orders/{orderId}', retry: true },
+      (event) => {
+        const { accountId, orderId } = event.params;
+        return runRetriedTrigger(
+          event,
+          () => sendOrderEmail(getDependencies(), accountId, orderId),
+          ORDER_EMAIL_RETRY_MS,
+        );
+      },
+    ),
+
     eraseAccount: onDocumentCreated(
       { ...baseOptions, ...BULK_OPTIONS, document: 'accountDeletions/{accountId}', retry: true },
-      ({ params }) => eraseAccount(getDependencies(), params.accountId),
+      (event) => runRetriedTrigger(event, () => eraseAccount(getDependencies(), event.params.accountId)),
     ),
   };
 }
