@@ -27,3 +27,12 @@ export function buildDevFunctionUrl(host: string, functionName: string): string 
 export function buildDevStoreBaseUrl(host: string): string {
   return buildDevFunctionUrl(host, 'loja');
 }
+
+export function buildDevAppOrigin(host: string): string {
+  return `http://${host}:${DEV_PORTS.app}`;
+}
+
+/** Expo serves dev/public at the app's origin. */
+export function buildDemoPhotoBaseUrl(host: string): string {
+  return `${buildDevAppOrigin(host)}/demo-photos`;
+}

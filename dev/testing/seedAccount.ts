@@ -4,6 +4,7 @@ import type { AccountData } from '../demo/accountData';
 import { getAdminServices } from './adminServices';
 import { seedDocuments } from './seedDocuments';
 import { seedNetworks } from './seedNetworks';
+import { seedPhotos } from './seedPhotos';
 
 export interface SeededAccount {
   accountId: string;
@@ -11,17 +12,18 @@ export interface SeededAccount {
   storeSlug: string;
 }
 
+/** Returns identifiers that no other test uses, since all tests share one database. */
+export function createUniqueIdentity(): SeededAccount {
+  const suffix = randomBytes(6).toString('hex');
+  return { accountId: `account-${suffix}`, email: `teste-${suffix}@example.com`, storeSlug: `loja-${suffix}` };
+}
+
 /** Writes `accountData` to the emulators, with its Auth user and its slug. Identifiers not in `identity` are unique. */
 export async function seedAccount(
   accountData: AccountData,
   identity: Partial<SeededAccount> = {},
 ): Promise<SeededAccount> {
-  const uniqueSuffix = randomBytes(6).toString('hex');
-  const {
-    accountId = `account-${uniqueSuffix}`,
-    email = `teste-${uniqueSuffix}@example.com`,
-    storeSlug = `loja-${uniqueSuffix}`,
-  } = identity;
+  const { accountId, email, storeSlug } = { ...createUniqueIdentity(), ...identity };
   const { firestore, auth } = getAdminServices();
   const { account, networks, networkProducts, ...subcollections } = accountData;
   const accountReference = getAccountReference(firestore, accountId);
@@ -31,6 +33,7 @@ export async function seedAccount(
     getStoreSlugReference(firestore, storeSlug).set({ accountId }),
     seedDocuments(accountReference.parent, [{ ...account[0], id: accountId, email, storeSlug }]),
     seedNetworks(networks, networkProducts),
+    seedPhotos(accountReference, accountData.ownProducts),
     ...Object.entries(subcollections).map(([collectionName, documents]) =>
       seedDocuments<{ id: string }>(accountReference.collection(collectionName), documents),
     ),

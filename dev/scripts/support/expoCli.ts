@@ -1,17 +1,12 @@
-import { runProcess, type ProcessOptions } from './childProcess';
+import type { ProcessOptions } from './childProcess';
 import { resolveFromRoot } from './paths';
 
-/** Runs the Expo CLI inside `workspace`, whose package.json selects the entry point. */
-export function runExpoCli(
-  workspace: 'mobile' | 'dev',
-  args: string[],
-  options: Pick<ProcessOptions, 'env' | 'onOutputLine'> = {},
-): Promise<void> {
-  return runProcess({
+/** Returns the options that run the Expo CLI inside `workspace`, whose package.json selects the entry point. */
+export function buildExpoCommand(workspace: 'mobile' | 'dev', args: string[]): ProcessOptions {
+  return {
     name: `expo ${args[0]}`,
     command: resolveFromRoot('node_modules/.bin/expo'),
     args,
     cwd: resolveFromRoot(workspace),
-    ...options,
-  });
+  };
 }

@@ -4,7 +4,8 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import express from 'express';
 import { LOOPBACK_HOST } from '../../devSettings';
-import { runExpoCli } from './expoCli';
+import { runProcess } from './childProcess';
+import { buildExpoCommand } from './expoCli';
 import { resolveFromRoot } from './paths';
 import { ScriptError } from './runScript';
 
@@ -18,7 +19,7 @@ export interface PreviewServer {
 
 /** Exports the dev entry as a static website, which loads several times faster than from Metro. */
 export function exportPreview(): Promise<void> {
-  return runExpoCli('dev', ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
+  return runProcess(buildExpoCommand('dev', ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]));
 }
 
 /** Serves the last export on loopback as a single-page app. With `port` 0, the system picks a free port. */

@@ -26,16 +26,18 @@ async function exitScript(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
+/** Prints `error`, runs the cleanups and exits with code 1. */
+export function failScript(error: unknown): Promise<void> {
+  // Stopping a child process rejects the step that was waiting for it, which is no new failure.
+  if (!isExiting) console.error(error instanceof ScriptError ? error.message : error);
+  return exitScript(1);
+}
+
 /** Runs `main`, then the registered cleanups, also after a failure or a termination signal. */
 export function runScript(main: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => exitScript(128 + constants.signals[signal]));
   }
-  const handleFailure = (error: unknown): Promise<void> => {
-    // Stopping a child process rejects the step that was waiting for it, which is no new failure.
-    if (!isExiting) console.error(error instanceof ScriptError ? error.message : error);
-    return exitScript(1);
-  };
-  process.on('uncaughtException', handleFailure);
-  main().then(() => exitScript(0), handleFailure);
+  process.on('uncaughtException', failScript);
+  main().then(() => exitScript(0), failScript);
 }
