@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { buildStoreAssets } from '@freguesia/web/build/storeAssets';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 
@@ -29,5 +30,6 @@ export async function bundleFunctions({ entryPath, outputDirectory }: BundleTarg
     sourcemap: true,
     metafile: true,
   });
+  await buildStoreAssets(path.join(outputDirectory, 'store-assets'));
   return Object.keys(metafile.inputs).map((inputPath) => path.resolve(inputPath));
 }
