@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { NewOrderNotifier } from '../../components/orders/NewOrderNotifier';
 import { FORM_SCREEN_OPTIONS, STACK_OPTIONS } from '../../components/shell/stackOptions';
 
 /** Keeps the tabs under a screen that a link or an alert opens. */
@@ -7,9 +8,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout(): ReactElement {
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="sales/new" options={FORM_SCREEN_OPTIONS} />
-    </Stack>
+    <>
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="sales/new" options={FORM_SCREEN_OPTIONS} />
+      </Stack>
+      <NewOrderNotifier />
+    </>
   );
 }
