@@ -12,8 +12,8 @@ export function startMetro({ bindHost, publicHost }: Hosts): Promise<void> {
     name: 'Metro',
     env: {
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
-      // `--localhost` binds the first address of that name, and the emulators listen on IPv4 only.
-      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+      // Turns off Bonjour announcements, DHCP discovery and the download of the DevTools shell.
+      EXPO_UNSTABLE_HEADLESS: '1',
     },
     readyPattern: /Logs for your project will appear below/,
   });
