@@ -39,6 +39,13 @@ export function planImport(
   const retiredProducts = request.retireMissing
     ? missingProducts.map((product) => ({ ...product, retired: true }))
     : [];
+  if (retiredProducts.length > 0 && newCodes.length === fileCodes.size) {
+    throw new CodedError<CallableErrorCode>(
+      'invalidRequest',
+      `No code in the file is stored in network ${networkId}, so all its products would be retired. Check the ` +
+        'network name and the code column. To replace the whole catalog, first import without retiring.',
+    );
+  }
 
   return {
     productsToWrite: [...addedProducts, ...changedProducts, ...retiredProducts],
