@@ -1,0 +1,62 @@
+import { groupBy } from '@freguesia/domain/arrays';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Customer } from '@freguesia/domain/documents/customer';
+import {
+  isTrackedPurchase,
+  type LatestPurchase,
+  type TrackedPurchase,
+} from '@freguesia/domain/repurchase/latestPurchases';
+import {
+  countDaysUntilDue,
+  getRepurchaseStatus,
+  type RepurchaseStatus,
+} from '@freguesia/domain/repurchase/repurchaseStatus';
+import { compareText } from '@freguesia/domain/text';
+import type { Catalog } from '../selectors/catalogSelectors';
+import { selectCustomers } from '../selectors/customerSelectors';
+import { memoizeSelector } from '../selectors/memoizeSelector';
+import { selectLatestPurchases } from './purchaseSelectors';
+
+/** One customer's products that have the same status. */
+export interface RepurchaseCard {
+  customer: Customer;
+  status: RepurchaseStatus;
+  purchases: readonly TrackedPurchase[];
+  /** The purchase whose due date is closest to today. */
+  closestPurchase: TrackedPurchase;
+  /** The days between today and the due date of `closestPurchase`, in either direction. */
+  distanceDays: number;
+}
+
+const groupPurchasesByStatus = memoizeSelector((purchases: readonly LatestPurchase[], today: CalendarDate) =>
+  groupBy(purchases.filter(isTrackedPurchase), (purchase) => getRepurchaseStatus(purchase, today)),
+);
+
+const buildCard = memoizeSelector(
+  (purchases: TrackedPurchase[], customer: Customer, status: RepurchaseStatus, today: CalendarDate): RepurchaseCard => {
+    const getDistanceDays = (purchase: TrackedPurchase): number => Math.abs(countDaysUntilDue(purchase, today));
+    const closestPurchase = purchases.reduce((closest, purchase) =>
+      getDistanceDays(purchase) < getDistanceDays(closest) ? purchase : closest,
+    );
+    return { customer, status, purchases, closestPurchase, distanceDays: getDistanceDays(closestPurchase) };
+  },
+);
+
+/** Returns one card for each customer who has a product with `status`, closest to its due date first. */
+export function listRepurchaseCards(
+  collections: Collections,
+  catalog: Catalog,
+  today: CalendarDate,
+  status: RepurchaseStatus,
+): RepurchaseCard[] {
+  const cards: RepurchaseCard[] = [];
+  for (const customer of selectCustomers(collections)) {
+    const latestPurchases = selectLatestPurchases(collections, catalog, customer.id);
+    const purchases = groupPurchasesByStatus(latestPurchases, today).get(status);
+    if (purchases) cards.push(buildCard(purchases, customer, status, today));
+  }
+  return cards.sort(
+    (left, right) => left.distanceDays - right.distanceDays || compareText(left.customer.name, right.customer.name),
+  );
+}
