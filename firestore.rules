@@ -236,8 +236,9 @@ service cloud.firestore {
 
     // Values
 
+    // The schemas count an emoji as one character, and size() as two, so each code point is replaced first.
     function isText(value, maxLength) {
-      return value is string && value.size() > 0 && value.size() <= maxLength;
+      return value is string && value.size() > 0 && value.replace('.', '_').size() <= maxLength;
     }
 
     function isIntegerInRange(value, minimum, maximum) {

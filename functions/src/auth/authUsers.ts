@@ -1,6 +1,6 @@
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 import type { Dependencies } from '../dependencies';
-import { readAccount } from '../shared/accountDocuments';
+import { findAccountIdByEmail, readAccount } from '../shared/accountDocuments';
 
 export async function findUser(
   auth: Auth,
@@ -20,6 +20,10 @@ export async function deleteUserIfExists(auth: Auth, userId: string): Promise<vo
 
 /** Returns the id of the Auth user for `email`, which the caller has proved to be hers. */
 export async function findOrCreateUserId({ auth, firestore }: Dependencies, email: string): Promise<string> {
+  // The account comes first: a client can delete its own Auth user, which must not orphan records or end a suspension.
+  const accountId = await findAccountIdByEmail(firestore, email);
+  if (accountId) return accountId;
+
   const user = await findUser(auth, { email });
   if (user?.emailVerified) {
     const account = await readAccount(firestore, user.uid);

@@ -18,6 +18,12 @@ export async function findAccountIdBySlug(firestore: Firestore, storeSlug: strin
   return snapshot.get('accountId');
 }
 
+/** A deleted account keeps no address, so it is never found. */
+export async function findAccountIdByEmail(firestore: Firestore, email: string): Promise<string | undefined> {
+  const { docs } = await firestore.collection('accounts').where('email', '==', email).limit(1).get();
+  return docs[0]?.id;
+}
+
 export async function readAccount(
   firestore: Firestore,
   accountId: string,

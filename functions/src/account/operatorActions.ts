@@ -1,0 +1,41 @@
+import { emailSchema } from '@freguesia/domain/callableApi';
+import { CodedError } from '@freguesia/domain/codedError';
+import { storeSlugSchema, type Account } from '@freguesia/domain/documents/account';
+import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { findUser } from '../auth/authUsers';
+import type { Dependencies } from '../dependencies';
+import { findAccountIdBySlug, getAccountReference } from '../shared/accountDocuments';
+import { compareAndSet } from '../shared/compareAndSet';
+
+export type AdminServices = Pick<Dependencies, 'auth' | 'firestore'>;
+
+/** Returns the id of the user who has `emailOrSlug` as her verified address or her store slug. */
+export async function resolveUserId({ auth, firestore }: AdminServices, emailOrSlug: string): Promise<string> {
+  const email = emailSchema.safeParse(emailOrSlug).data;
+  const user = email ? await findUser(auth, { email }) : undefined;
+  if (user?.emailVerified) return user.uid;
+
+  const storeSlug = storeSlugSchema.safeParse(emailOrSlug.trim().toLowerCase()).data;
+  const accountId = storeSlug ? await findAccountIdBySlug(firestore, storeSlug) : undefined;
+  if (accountId) return accountId;
+  throw new CodedError('userMissing', `"${emailOrSlug}" is neither an address that has signed in nor a store slug`);
+}
+
+/** The change reaches her ID token when it is next refreshed, within an hour. */
+export async function setCuratorClaim({ auth }: AdminServices, userId: string, isCurator: boolean): Promise<void> {
+  const { customClaims } = await auth.getUser(userId);
+  await auth.setCustomUserClaims(userId, { ...customClaims, curator: isCurator });
+}
+
+export function setAccountStatus(
+  { firestore }: AdminServices,
+  accountId: string,
+  status: Account['status'],
+): Promise<void> {
+  return compareAndSet(getAccountReference(firestore, accountId), (account?: DocumentData) => {
+    if (!account || account.status === 'deleted') {
+      throw new CodedError('accountInactive', `Account ${accountId} is ${account?.status ?? 'not created yet'}`);
+    }
+    return { fields: { status, updatedAt: FieldValue.serverTimestamp() }, result: undefined };
+  });
+}
