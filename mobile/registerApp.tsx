@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import type { Services } from './lib/services';
+
+export function registerApp(services: Services): void {
+  registerRootComponent(() => <App services={services} />);
+}
