@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/tests/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/*.screens.ts', '**/tests/**', 'e2e/**'];
 
 /** Each zone forbids `target` to import `from`. */
 const IMPORT_ZONES = [
