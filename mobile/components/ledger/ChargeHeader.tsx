@@ -1,0 +1,72 @@
+import { formatMoney } from '@freguesia/domain/money';
+import { formatPixKey } from '@freguesia/domain/pixKey';
+import { getFirstName } from '@freguesia/domain/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Charge } from '../../lib/ledger/charge';
+import type { Debt } from '../../lib/ledger/debts';
+import { describeInstalment } from '../../lib/ledger/instalmentLabels';
+import { useSheets } from '../../lib/overlays/sheetContext';
+import type { PixDetails } from '../../lib/pix/pixDetails';
+import { spacing } from '../../lib/theme';
+import { AppText } from '../ui/AppText';
+import { MoneyText } from '../ui/MoneyText';
+import { QrCode } from '../ui/QrCode';
+import { Sheet } from '../ui/Sheet';
+import { Touchable } from '../ui/Touchable';
+
+const QR_CODE_LABEL = 'QR Code do Pix';
+/** From R$ 1.000,00 the headline size does not fit beside the QR code on a narrow screen. */
+const MIN_LONG_AMOUNT_CENTS = 100_000;
+
+interface ChargeHeaderProps {
+  debt: Debt;
+  charge: Charge;
+  pixDetails: PixDetails;
+}
+
+/** "Cobrar Carla · 2ª de 3 parcelas". */
+function formatChargeTitle({ customer, receivables }: Debt): string {
+  const [firstReceivable] = receivables;
+  const instalmentsText =
+    firstReceivable && receivables.length === 1
+      ? describeInstalment(firstReceivable.sale, firstReceivable.instalment)
+      : `${receivables.length} parcelas`;
+  return `Cobrar ${getFirstName(customer?.name ?? '') || 'cliente'} · ${instalmentsText}`;
+}
+
+export function ChargeHeader({ debt, charge, pixDetails }: ChargeHeaderProps): ReactElement {
+  const { openSheet } = useSheets();
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <AppText variant="caption" color="muted" role="heading">
+          {formatChargeTitle(debt)}
+        </AppText>
+        <MoneyText
+          variant={charge.amountCents < MIN_LONG_AMOUNT_CENTS ? 'headline' : 'smallTitle'}
+          amountCents={charge.amountCents}
+        />
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          Pix para {formatPixKey(pixDetails.pixKey, pixDetails.pixKeyType)}
+        </AppText>
+      </View>
+      <Touchable aria-label="Ampliar o QR Code do Pix" onPress={() => openSheet(<QrCodeSheet charge={charge} />)}>
+        <QrCode label={QR_CODE_LABEL} value={charge.pixCode} size={88} />
+      </Touchable>
+    </View>
+  );
+}
+
+function QrCodeSheet({ charge }: { charge: Charge }): ReactElement {
+  return (
+    <Sheet title={`Pix de ${formatMoney(charge.amountCents)}`} subtitle="É só ler o código com o app do banco.">
+      <QrCode label={QR_CODE_LABEL} value={charge.pixCode} size={260} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarDate';
+import { formatRelativeDate, formatShortDate } from '@freguesia/domain/dateFormat';
+import {
+  DOWN_PAYMENT_INSTALMENT_NUMBER,
+  type Instalment,
+  type Payment,
+  type PaymentMethod,
+  type SaleFields,
+} from '@freguesia/domain/documents/sale';
+import { formatMoney } from '@freguesia/domain/money';
+import type { InstalmentBalance } from '@freguesia/domain/sales/saleBalance';
+
+export const PAYMENT_METHOD_PHRASES: Record<PaymentMethod, string> = {
+  pix: 'por Pix',
+  cash: 'em dinheiro',
+  card: 'no cartão',
+};
+
+function listScheduledNumbers(sale: SaleFields): number[] {
+  return sale.instalments
+    .map(({ instalmentNumber }) => instalmentNumber)
+    .filter((instalmentNumber) => instalmentNumber !== DOWN_PAYMENT_INSTALMENT_NUMBER);
+}
+
+/** Does not count the down payment. */
+export function countInstalments(sale: SaleFields): number {
+  return listScheduledNumbers(sale).length;
+}
+
+/** "2ª" or "Entrada". It follows the index, because an edit can leave gaps in `instalmentNumber`. */
+export function formatInstalmentOrdinal(sale: SaleFields, { instalmentNumber }: Instalment): string {
+  if (instalmentNumber === DOWN_PAYMENT_INSTALMENT_NUMBER) return 'Entrada';
+  return `${listScheduledNumbers(sale).indexOf(instalmentNumber) + 1}ª`;
+}
+
+/** "2ª de 3 parcelas", "parcela única" or "entrada". */
+export function describeInstalment(sale: SaleFields, instalment: Instalment): string {
+  if (instalment.instalmentNumber === DOWN_PAYMENT_INSTALMENT_NUMBER) return 'entrada';
+  const instalmentCount = countInstalments(sale);
+  if (instalmentCount === 1) return 'parcela única';
+  return `${formatInstalmentOrdinal(sale, instalment)} de ${instalmentCount} parcelas`;
+}
+
+/** "ontem", "hoje", "amanhã" or "em 9 de jan", to follow a verb. */
+export function formatDatePhrase(date: CalendarDate, today: CalendarDate): string {
+  const isWithinOneDay = Math.abs(countDaysBetween(today, date)) <= 1;
+  return isWithinOneDay ? formatRelativeDate(date, today) : `em ${formatShortDate(date, today)}`;
+}
+
+/** "em 9 de dez, por Pix". */
+export function describePayment({ paidDate, method }: Payment, today: CalendarDate): string {
+  return `${formatDatePhrase(paidDate, today)}, ${PAYMENT_METHOD_PHRASES[method]}`;
+}
+
+/** "Paga em 9 de dez, por Pix", "Venceu em 9 de jan", "Vence hoje · falta R$ 13,34". */
+export function describeInstalmentStatus(instalment: InstalmentBalance, today: CalendarDate): string {
+  const { dueDate, balanceCents, payments } = instalment;
+  const dueText = `${dueDate < today ? 'Venceu' : 'Vence'} ${formatDatePhrase(dueDate, today)}`;
+  const lastPayment = payments.at(-1);
+  if (!lastPayment) return dueText;
+  return balanceCents > 0
+    ? `${dueText} · falta\u00a0${formatMoney(balanceCents)}`
+    : `Paga ${describePayment(lastPayment, today)}`;
+}

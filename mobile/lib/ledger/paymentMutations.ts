@@ -1,0 +1,137 @@
+import { groupBy, splitIntoChunks, sumBy } from '@freguesia/domain/arrays';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import type { Payment, PaymentMethod, Sale } from '@freguesia/domain/documents/sale';
+import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
+import { formatMoney } from '@freguesia/domain/money';
+import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import type { NewPayment, SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import type { Write } from '@freguesia/domain/writes/write';
+import type { MutationDraft } from '../sync/syncState';
+import { PAYMENT_METHOD_PHRASES } from './instalmentLabels';
+import { allocatePayment } from './paymentAllocation';
+import type { PaymentDetails } from './paymentFormSchema';
+
+/** The mutations of one action, the text of its toast, and the mutations that reverse it. */
+export interface UndoableChange {
+  drafts: MutationDraft[];
+  successMessage: string;
+  undo: MutationDraft[];
+}
+
+/** The part of a received amount that went to one instalment. */
+export type PaymentPart = Payment & { saleId: string };
+
+function buildCommandWrite(saleId: string, command: SaleCommand): Write {
+  return { type: 'saleCommand', collection: 'sales', documentId: saleId, command };
+}
+
+function buildDrafts(description: string, writes: readonly Write[]): MutationDraft[] {
+  return splitIntoChunks(writes, MAX_WRITES_PER_MUTATION).map((chunk) => ({ description, writes: chunk }));
+}
+
+function buildRecordDrafts(customerName: string, amountCents: number, writes: readonly Write[]): MutationDraft[] {
+  return buildDrafts(`Receber ${formatMoney(amountCents)} de ${customerName}`, writes);
+}
+
+function buildRemoveDrafts(customerName: string, amountCents: number, writes: readonly Write[]): MutationDraft[] {
+  return buildDrafts(`Remover pagamento de ${formatMoney(amountCents)} de ${customerName}`, writes);
+}
+
+function describeReceivedPayment({ amountCents, method }: NewPayment): string {
+  return `Você recebeu ${formatMoney(amountCents)} ${PAYMENT_METHOD_PHRASES[method]}`;
+}
+
+/** Returns the sale's own method or, on credit, that of its latest payment, or else Pix. */
+export function getDefaultPaymentMethod(sale: Sale): PaymentMethod {
+  return sale.method === 'credit' ? (sale.payments.at(-1)?.method ?? 'pix') : sale.method;
+}
+
+export function listPaymentParts(sales: readonly Sale[], paymentId: string): PaymentPart[] {
+  return sales.flatMap(({ id, payments }) =>
+    payments.filter((payment) => payment.paymentId === paymentId).map((payment) => ({ ...payment, saleId: id })),
+  );
+}
+
+export function buildMarkPaidChange(
+  customerName: string,
+  { sale, instalment }: Receivable,
+  { paymentId, paidDate }: Pick<Payment, 'paymentId' | 'paidDate'>,
+): UndoableChange {
+  const { instalmentNumber, amountCents: instalmentAmountCents, balanceCents } = instalment;
+  const payment = { paymentId, paidDate, amountCents: balanceCents, method: getDefaultPaymentMethod(sale) };
+  return {
+    drafts: buildRecordDrafts(customerName, balanceCents, [
+      buildCommandWrite(sale.id, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
+    ]),
+    successMessage: describeReceivedPayment(payment),
+    undo: buildRemoveDrafts(customerName, balanceCents, [
+      buildCommandWrite(sale.id, { name: 'removePayment', paymentId }),
+    ]),
+  };
+}
+
+/** Spreads `payment` over `receivables` in order, with one write per sale. */
+export function buildReceivePaymentChange(
+  customerName: string,
+  receivables: readonly Receivable[],
+  payment: NewPayment,
+): UndoableChange {
+  const allocationsBySale = groupBy(allocatePayment(receivables, payment.amountCents), ({ sale }) => sale.id);
+  const recordWrites = Array.from(allocationsBySale, ([saleId, allocations]) => {
+    const amountCents = sumBy(allocations, ({ allocatedCents }) => allocatedCents);
+    return buildCommandWrite(saleId, { name: 'recordPayment', payment: { ...payment, amountCents } });
+  });
+  const removeWrites = Array.from(allocationsBySale.keys(), (saleId) =>
+    buildCommandWrite(saleId, { name: 'removePayment', paymentId: payment.paymentId }),
+  );
+  return {
+    drafts: buildRecordDrafts(customerName, payment.amountCents, recordWrites),
+    successMessage: describeReceivedPayment(payment),
+    undo: buildRemoveDrafts(customerName, payment.amountCents, removeWrites),
+  };
+}
+
+export function buildRemovePaymentChange(customerName: string, parts: readonly PaymentPart[]): UndoableChange {
+  const amountCents = sumBy(parts, (part) => part.amountCents);
+  const removeWrites = parts.map(({ saleId, paymentId, instalmentNumber }) =>
+    buildCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber }),
+  );
+  const recordWrites = parts.map(({ saleId, instalmentNumber, ...payment }) =>
+    buildCommandWrite(saleId, { name: 'recordPayment', payment, instalmentNumber }),
+  );
+  return {
+    drafts: buildRemoveDrafts(customerName, amountCents, removeWrites),
+    successMessage: `Pagamento de ${formatMoney(amountCents)} removido`,
+    undo: buildRecordDrafts(customerName, amountCents, recordWrites),
+  };
+}
+
+export function buildEditPaymentMutations(
+  customerName: string,
+  parts: readonly PaymentPart[],
+  fields: Partial<PaymentDetails>,
+): MutationDraft[] {
+  const writesBySale = new Map(
+    parts.map(({ saleId, paymentId }) => [
+      saleId,
+      buildCommandWrite(saleId, { name: 'editPayment', paymentId, fields }),
+    ]),
+  );
+  return buildDrafts(`Alterar pagamento de ${customerName}`, Array.from(writesBySale.values()));
+}
+
+export function buildMoveDueDateChange(
+  customerName: string,
+  { sale, instalment }: Receivable,
+  newDueDate: CalendarDate,
+): UndoableChange {
+  const buildMoveDrafts = (dueDate: CalendarDate): MutationDraft[] =>
+    buildDrafts(`Mudar vencimento de ${customerName}`, [
+      buildCommandWrite(sale.id, { name: 'moveDueDate', instalmentNumber: instalment.instalmentNumber, dueDate }),
+    ]);
+  return {
+    drafts: buildMoveDrafts(newDueDate),
+    successMessage: 'Vencimento alterado',
+    undo: buildMoveDrafts(instalment.dueDate),
+  };
+}
