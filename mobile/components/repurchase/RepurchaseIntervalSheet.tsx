@@ -21,6 +21,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { ProductPhoto } from '../ui/ProductPhoto';
 import { Sheet } from '../ui/Sheet';
+import { MedianIntervalNotice } from './MedianIntervalNotice';
 
 interface RepurchaseIntervalSheetProps {
   customerId: string;
@@ -42,19 +43,13 @@ export function RepurchaseIntervalSheet({ customerId, productRef }: RepurchaseIn
 function IntervalFormSheet({ customer, usage }: { customer: Customer; usage: ProductUsage }): ReactElement {
   const today = useToday();
   const { closeSheet } = useCurrentSheet();
-  const actions = useRepurchaseActions();
+  const { saveInterval, dismissProducts, restoreProducts } = useRepurchaseActions(closeSheet);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(intervalFormSchema),
     defaultValues: { intervalDays: String(usage.intervalDays ?? '') },
   });
   const target = { customer, purchases: [usage] };
-  const { medianIntervalDays } = usage;
   const productDays = getProductIntervalDays(usage.product, usage.lastLine);
-
-  async function closeWhenSaved(saveResult: Promise<boolean>): Promise<void> {
-    if (await saveResult) closeSheet();
-  }
-  const saveInterval = (days: number | null): Promise<void> => closeWhenSaved(actions.saveInterval(target, days));
 
   return (
     <Sheet title="Quanto tempo dura?" subtitle={`Vale só para ${customer.name}.`} hasChanges={formState.isDirty}>
@@ -65,18 +60,7 @@ function IntervalFormSheet({ customer, usage }: { customer: Customer; usage: Pro
           subtitle={`${formatCount(usage.purchaseCount, 'compra', 'compras')} · a última ${formatRelativeDate(usage.lastDate, today)}`}
         />
       </RowGroup>
-      {medianIntervalDays !== null && (
-        <Notice
-          tone="accent"
-          icon="repeat"
-          message={`Costuma comprar a cada ${formatDayCount(medianIntervalDays)}.`}
-          action={
-            medianIntervalDays === usage.intervalDays
-              ? undefined
-              : { label: `Usar ${medianIntervalDays}`, onPress: () => saveInterval(medianIntervalDays) }
-          }
-        />
-      )}
+      <MedianIntervalNotice customer={customer} usage={usage} onSaved={closeSheet} />
       <FormTextField
         control={control}
         name="intervalDays"
@@ -85,24 +69,16 @@ function IntervalFormSheet({ customer, usage }: { customer: Customer; usage: Pro
         suffix="dias"
         hint={productDays ? `O padrão do produto é ${formatDayCount(productDays)}.` : 'Sem duração, não há lembrete.'}
       />
-      <Button label="Salvar" onPress={handleSubmit(({ intervalDays }) => saveInterval(intervalDays))} />
+      <Button label="Salvar" onPress={handleSubmit(({ intervalDays }) => saveInterval(target, intervalDays))} />
       <ButtonRow>
         {Boolean(usage.preference?.intervalDays) && (
-          <Button variant="link" label="Voltar ao padrão" onPress={() => saveInterval(null)} />
+          <Button variant="link" label="Voltar ao padrão" onPress={() => saveInterval(target, null)} />
         )}
         {usage.isDismissed && (
-          <Button
-            variant="link"
-            label="Voltar a lembrar"
-            onPress={() => closeWhenSaved(actions.restoreProducts(target))}
-          />
+          <Button variant="link" label="Voltar a lembrar" onPress={() => restoreProducts(target)} />
         )}
         {!usage.isDismissed && usage.intervalDays !== null && (
-          <Button
-            variant="mutedLink"
-            label="Não usa mais"
-            onPress={() => closeWhenSaved(actions.dismissProducts(target))}
-          />
+          <Button variant="mutedLink" label="Não usa mais" onPress={() => dismissProducts(target)} />
         )}
       </ButtonRow>
     </Sheet>

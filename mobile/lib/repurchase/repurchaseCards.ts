@@ -9,6 +9,7 @@ import {
 } from '@freguesia/domain/repurchase/latestPurchases';
 import {
   countDaysUntilDue,
+  getListingDate,
   getRepurchaseStatus,
   type RepurchaseStatus,
 } from '@freguesia/domain/repurchase/repurchaseStatus';
@@ -59,4 +60,10 @@ export function listRepurchaseCards(
   return cards.sort(
     (left, right) => left.distanceDays - right.distanceDays || compareText(left.customer.name, right.customer.name),
   );
+}
+
+/** Returns the first day, from `today` on, on which the card has a due product. A snooze counts from it. */
+export function getCardListingDate({ purchases }: RepurchaseCard, today: CalendarDate): CalendarDate {
+  const [listingDate = today] = purchases.map(getListingDate).sort();
+  return listingDate > today ? listingDate : today;
 }

@@ -1,10 +1,10 @@
 import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatRelativeDate, formatShortDate } from '@freguesia/domain/dateFormat';
 import type { TrackedPurchase } from '@freguesia/domain/repurchase/latestPurchases';
-import { getDueDate, getListingDate, getReminderDate } from '@freguesia/domain/repurchase/repurchaseStatus';
+import { getDueDate, getReminderDate } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { formatCount } from '@freguesia/domain/text';
 import type { Tone } from '../theme';
-import type { RepurchaseCard } from './repurchaseCards';
+import { getCardListingDate, type RepurchaseCard } from './repurchaseCards';
 
 export function formatDayCount(dayCount: number): string {
   return formatCount(dayCount, 'dia', 'dias');
@@ -19,14 +19,11 @@ export function describePurchaseAge({ lastSale, intervalDays }: TrackedPurchase,
 }
 
 /** "Em 2 dias", "Há 4 dias", "Volta em 19 de jan". A dismissed product has no badge. */
-export function getCardBadge(
-  { status, closestPurchase, purchases }: RepurchaseCard,
-  today: CalendarDate,
-): { label: string; tone: Tone } | null {
+export function getCardBadge(card: RepurchaseCard, today: CalendarDate): { label: string; tone: Tone } | null {
+  const { status, closestPurchase } = card;
   if (status === 'dismissed') return null;
   if (status === 'snoozed' || status === 'cooldown') {
-    const [listingDate = today] = purchases.map(getListingDate).sort();
-    return { label: `Volta em ${formatShortDate(listingDate, today)}`, tone: 'neutral' };
+    return { label: `Volta em ${formatShortDate(getCardListingDate(card, today), today)}`, tone: 'neutral' };
   }
   const dueDate = getDueDate(closestPurchase);
   const label = formatRelativeDate(dueDate, today).replace(/^./, (initial) => initial.toUpperCase());

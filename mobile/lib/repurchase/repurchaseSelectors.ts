@@ -4,7 +4,7 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { getProductName, isTrackedPurchase, type LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import { calculateMedianIntervalDays } from '@freguesia/domain/repurchase/medianInterval';
-import { getDueDate, getRepurchaseStatus, isDismissed } from '@freguesia/domain/repurchase/repurchaseStatus';
+import { getDueDate, getRepurchaseStatus, isDismissed, LEAD_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { resolveCustomerId } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
@@ -53,6 +53,14 @@ export function selectProductUsages(
 ): readonly ProductUsage[] {
   const purchases = selectLatestPurchases(collections, catalog, resolveCustomerId(collections, customerId));
   return buildProductUsages(purchases, selectCustomerSales(collections, customerId));
+}
+
+/** A card offers the observed interval until she sets one, and only when it moves the date by over `LEAD_DAYS`. */
+export function shouldOfferMedianInterval(usage: ProductUsage): boolean {
+  const { medianIntervalDays, intervalDays, preference } = usage;
+  if (medianIntervalDays === null || intervalDays === null || preference?.intervalDays || usage.isDismissed)
+    return false;
+  return Math.abs(medianIntervalDays - intervalDays) > LEAD_DAYS;
 }
 
 /**

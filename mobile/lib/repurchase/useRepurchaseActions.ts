@@ -13,21 +13,21 @@ import {
   type ReversibleChange,
 } from './repurchaseMutations';
 
-/** Each action offers "Desfazer", and resolves to whether it was saved. */
+/** Each action offers "Desfazer". */
 interface RepurchaseActions {
-  recordReminder(target: RepurchaseTarget): Promise<boolean>;
-  snoozeProducts(target: RepurchaseTarget, untilDate: CalendarDate): Promise<boolean>;
-  dismissProducts(target: RepurchaseTarget): Promise<boolean>;
-  restoreProducts(target: RepurchaseTarget): Promise<boolean>;
-  saveInterval(target: RepurchaseTarget, intervalDays: number | null): Promise<boolean>;
+  recordReminder(target: RepurchaseTarget): Promise<void>;
+  snoozeProducts(target: RepurchaseTarget, untilDate: CalendarDate): Promise<void>;
+  dismissProducts(target: RepurchaseTarget): Promise<void>;
+  restoreProducts(target: RepurchaseTarget): Promise<void>;
+  saveInterval(target: RepurchaseTarget, intervalDays: number | null): Promise<void>;
 }
 
-export function useRepurchaseActions(): RepurchaseActions {
+export function useRepurchaseActions(onSaved?: () => void): RepurchaseActions {
   const saveMutation = useSaveMutation();
   const today = useToday();
 
-  function saveChange({ drafts, undo }: ReversibleChange, successMessage: string): Promise<boolean> {
-    return saveMutation(drafts, { successMessage, undo });
+  async function saveChange({ drafts, undo }: ReversibleChange, successMessage: string): Promise<void> {
+    if (await saveMutation(drafts, { successMessage, undo })) onSaved?.();
   }
 
   return {

@@ -1,0 +1,24 @@
+import { COOLDOWN_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
+import { getFirstName } from '@freguesia/domain/text';
+import type { ReactElement } from 'react';
+import { useStoreUrl } from '../../lib/account/dataHooks';
+import { buildReminderMessage } from '../../lib/repurchase/reminderMessage';
+import type { RepurchaseCard } from '../../lib/repurchase/repurchaseCards';
+import { useRepurchaseActions } from '../../lib/repurchase/useRepurchaseActions';
+import { MessageSheet } from '../messages/MessageSheet';
+
+export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement {
+  const { recordReminder } = useRepurchaseActions();
+  const storeUrl = useStoreUrl();
+  const { customer } = card;
+  const returnText = card.status === 'upcoming' ? 'na hora de repor' : `em ${COOLDOWN_DAYS} dias`;
+  return (
+    <MessageSheet
+      title={`Lembrar ${getFirstName(customer.name)}`}
+      recipient={customer}
+      initialText={buildReminderMessage(card, storeUrl)}
+      footnote={`Se não comprar, lembramos você de novo ${returnText}.`}
+      onSent={() => recordReminder(card)}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { splitCalendarDate } from '@freguesia/domain/calendarDate';
+import { getMonthName } from '@freguesia/domain/dateFormat';
+import { formatMoney } from '@freguesia/domain/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { routes } from '../../lib/routes';
+import type { MonthTotals } from '../../lib/selectors/saleSelectors';
+import { colors, sizes, spacing } from '../../lib/theme';
+import { useToday } from '../../lib/useToday';
+import { AppText } from '../ui/AppText';
+import { MoneyText } from '../ui/MoneyText';
+import { useStatsFitInRow } from '../ui/StatsCard';
+import { Touchable } from '../ui/Touchable';
+
+/** The month's money. Each figure opens the list behind it. */
+export function TotalsCard({ totals }: { totals: MonthTotals }): ReactElement {
+  const receivedLabel = `Recebido em ${getMonthName(splitCalendarDate(useToday()).month)}`;
+  const stats = [
+    { label: 'A receber', value: formatMoney(totals.toReceiveCents), route: routes.debtors },
+    { label: 'Em atraso', value: formatMoney(totals.overdueCents), route: routes.debtors },
+    { label: 'Lucro do mês', value: formatMoney(totals.profitCents), route: routes.sales },
+  ];
+  const fitsInRow = useStatsFitInRow(stats);
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={`${receivedLabel}: ${formatMoney(totals.receivedCents)}`}
+        onPress={() => router.navigate(routes.sales)}
+        style={styles.received}
+      >
+        <AppText variant="caption" color="accentLight">
+          {receivedLabel}
+        </AppText>
+        <MoneyText variant="headline" color="inverse" maxFontSizeMultiplier={1} amountCents={totals.receivedCents} />
+      </Touchable>
+      <View style={fitsInRow && styles.columns}>
+        {stats.map(({ label, value, route }) => (
+          <Touchable
+            key={label}
+            aria-label={`${label}: ${value}`}
+            onPress={() => router.navigate(route)}
+            style={[styles.stat, fitsInRow ? styles.column : styles.line]}
+          >
+            <AppText variant="caption" color="accentLight">
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong" color="inverse" style={styles.value}>
+              {value}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: 18,
+    paddingTop: spacing.lg,
+    paddingBottom: 6,
+    borderRadius: 20,
+    backgroundColor: colors.accentDark,
+  },
+  received: { paddingBottom: 6, borderBottomWidth: 1, borderColor: colors.accentDarkDivider },
+  columns: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  stat: { minHeight: sizes.touchTarget },
+  column: { flexGrow: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

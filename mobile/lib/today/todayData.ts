@@ -1,0 +1,72 @@
+import { calculateAgeInYear, getBirthdayDate } from '@freguesia/domain/birthday';
+import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
+import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Customer } from '@freguesia/domain/documents/customer';
+import type { Order } from '@freguesia/domain/documents/order';
+import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import { compareText } from '@freguesia/domain/text';
+import { listRepurchaseCards, type RepurchaseCard } from '../repurchase/repurchaseCards';
+import type { Catalog } from '../selectors/catalogSelectors';
+import { selectCustomers } from '../selectors/customerSelectors';
+import { memoizeSelector } from '../selectors/memoizeSelector';
+import { selectOrders } from '../selectors/orderSelectors';
+import {
+  calculateMonthTotals,
+  selectCustomerBalance,
+  selectSalesByCustomer,
+  type MonthTotals,
+  type SalesByCustomer,
+} from '../selectors/saleSelectors';
+
+export interface BirthdayEntry {
+  customer: Customer;
+  age: number | null;
+}
+
+export interface TodayData {
+  totals: MonthTotals;
+  newOrders: readonly Order[];
+  birthdays: readonly BirthdayEntry[];
+  /** Due today or overdue. The latest due date comes first, so that old debts never hide today's. */
+  dueReceivables: readonly Receivable[];
+  repurchaseCards: readonly RepurchaseCard[];
+}
+
+const listBirthdays = memoizeSelector((customers: readonly Customer[], today: CalendarDate): BirthdayEntry[] => {
+  const { year, month } = splitCalendarDate(today);
+  return customers
+    .filter((customer) => customer.birthMonth === month && getBirthdayDate(customer, year) === today)
+    .sort((left, right) => compareText(left.name, right.name))
+    .map((customer) => ({ customer, age: calculateAgeInYear(customer, year) }));
+});
+
+function listDueReceivables(salesByCustomer: SalesByCustomer, today: CalendarDate): Receivable[] {
+  const receivables: Receivable[] = [];
+  for (const customerSales of salesByCustomer.values()) {
+    for (const receivable of selectCustomerBalance(customerSales, today).receivables) {
+      if (receivable.instalment.dueDate > today) break;
+      receivables.push(receivable);
+    }
+  }
+  return receivables.sort(
+    (left, right) =>
+      compareText(right.instalment.dueDate, left.instalment.dueDate) || left.sale.createdAt - right.sale.createdAt,
+  );
+}
+
+export const selectTodayData = memoizeSelector(
+  (collections: Collections, catalog: Catalog, today: CalendarDate): TodayData => {
+    const salesByCustomer = selectSalesByCustomer(collections);
+    return {
+      totals: calculateMonthTotals(salesByCustomer, today, today),
+      newOrders: selectOrders(collections, 'new'),
+      birthdays: listBirthdays(selectCustomers(collections), today),
+      dueReceivables: listDueReceivables(salesByCustomer, today),
+      repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
+    };
+  },
+);
+
+export function hasPendingItems({ newOrders, birthdays, dueReceivables, repurchaseCards }: TodayData): boolean {
+  return [newOrders, birthdays, dueReceivables, repurchaseCards].some((items) => items.length > 0);
+}

@@ -1,0 +1,37 @@
+import { sumBy } from '@freguesia/domain/arrays';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { formatRelativeDate } from '@freguesia/domain/dateFormat';
+import type { Order } from '@freguesia/domain/documents/order';
+import { formatMoney } from '@freguesia/domain/money';
+import { getProductName } from '@freguesia/domain/repurchase/latestPurchases';
+import { getDueDate } from '@freguesia/domain/repurchase/repurchaseStatus';
+import { formatGreeting, formatList, getFirstName } from '@freguesia/domain/text';
+import type { RepurchaseCard } from '../repurchase/repurchaseCards';
+
+/** "Bom dia, Márcia", by the phone's hour at `now`. */
+export function formatDayGreeting(displayName: string, now: number): string {
+  return [getSalutation(new Date(now).getHours()), getFirstName(displayName)].filter(Boolean).join(', ');
+}
+
+function getSalutation(hour: number): string {
+  if (hour < 5 || hour >= 18) return 'Boa noite';
+  return hour < 12 ? 'Bom dia' : 'Boa tarde';
+}
+
+/** "Renata e Bia · R$ 318,50". */
+export function describeNewOrders(orders: readonly Order[]): string {
+  const names = new Set(orders.map(({ shopperName }) => getFirstName(shopperName) || shopperName));
+  return `${formatList(Array.from(names), 2)} · ${formatMoney(sumBy(orders, (order) => order.totalCents))}`;
+}
+
+/** "Shampoo Alecrim +1 · acabou há 4 dias". */
+export function describeRepurchase({ purchases, closestPurchase }: RepurchaseCard, today: CalendarDate): string {
+  const otherCount = purchases.length > 1 ? `\u00a0+${purchases.length - 1}` : '';
+  const dueDate = getDueDate(closestPurchase);
+  const verb = dueDate < today ? 'acabou' : 'acaba';
+  return `${getProductName(closestPurchase)}${otherCount} · ${verb} ${formatRelativeDate(dueDate, today)}`;
+}
+
+export function buildBirthdayMessage(customerName: string): string {
+  return `${formatGreeting(customerName)} Feliz aniversário! 🎉 Desejo muita saúde, alegria e um dia lindo pra você.`;
+}
