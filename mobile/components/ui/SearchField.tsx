@@ -9,6 +9,7 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
+  autoFocus?: boolean;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {

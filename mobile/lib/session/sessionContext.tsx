@@ -5,7 +5,7 @@ import { useAppResume } from '../useAppResume';
 import { useRequiredContext } from '../useRequiredContext';
 import { createSession, type Session, type SessionState } from './createSession';
 
-type SessionContextValue = SessionState & Pick<Session, 'signOut'>;
+type SessionContextValue = SessionState & Pick<Session, 'signOut' | 'store'>;
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
@@ -17,7 +17,9 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   useEffect(() => session.start(), [session]);
   useAppResume(() => state.signedInAccount?.sync.syncNow());
 
-  return <SessionContext value={{ ...state, signOut: session.signOut }}>{children}</SessionContext>;
+  return (
+    <SessionContext value={{ ...state, signOut: session.signOut, store: session.store }}>{children}</SessionContext>
+  );
 }
 
 export function useSession(): SessionContextValue {
