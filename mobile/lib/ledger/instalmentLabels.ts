@@ -33,6 +33,12 @@ export function formatInstalmentOrdinal(sale: SaleFields, { instalmentNumber }: 
   return `${listScheduledNumbers(sale).indexOf(instalmentNumber) + 1}ª`;
 }
 
+/** "2ª · R$ 63,30", or the amount alone when the sale has no other instalment. */
+export function formatInstalmentTitle(sale: SaleFields, instalment: Instalment): string {
+  const amountText = formatMoney(instalment.amountCents);
+  return sale.instalments.length > 1 ? `${formatInstalmentOrdinal(sale, instalment)} · ${amountText}` : amountText;
+}
+
 /** "2ª de 3 parcelas", "parcela única" or "entrada". */
 export function describeInstalment(sale: SaleFields, instalment: Instalment): string {
   if (instalment.instalmentNumber === DOWN_PAYMENT_INSTALMENT_NUMBER) return 'entrada';

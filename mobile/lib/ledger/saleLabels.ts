@@ -5,6 +5,8 @@ import { countInstalments } from './instalmentLabels';
 
 const OPENING_BALANCE_LABEL = 'Saldo anterior';
 
+export const SALE_KIND_NOUNS: Record<SaleFields['kind'], string> = { sale: 'venda', openingBalance: 'saldo anterior' };
+
 export const METHOD_LABELS: Record<SaleMethod, string> = {
   pix: 'Pix',
   cash: 'Dinheiro',

@@ -1,0 +1,35 @@
+import type { Sale } from '@freguesia/domain/documents/sale';
+import { formatMoney } from '@freguesia/domain/money';
+import { calculateBalanceCents, calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
+import type { Write } from '@freguesia/domain/writes/write';
+import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
+import { SALE_KIND_NOUNS } from './saleLabels';
+
+/** A converted sale is deleted together with its order, which would otherwise stay converted with no sale. */
+export function buildDeleteSaleMutation(sale: Sale, customerName: string): MutationDraft {
+  const writes: Write[] = [{ type: 'delete', collection: 'sales', documentId: sale.id }];
+  if (sale.orderId) writes.push({ type: 'delete', collection: 'orders', documentId: sale.orderId });
+  return { description: `Excluir ${SALE_KIND_NOUNS[sale.kind]} de ${customerName}`, writes };
+}
+
+/** Returns the confirmation's message, with each amount that the deletion takes out of her totals. */
+export function describeSaleDeletion(sale: Sale): string {
+  const paidCents = calculatePaidCents(sale);
+  const balanceCents = calculateBalanceCents(sale);
+  return [
+    paidCents > 0 && `O que já foi pago, ${formatMoney(paidCents)}, sai do total recebido.`,
+    balanceCents > 0 && `O que falta pagar, ${formatMoney(balanceCents)}, sai do total a receber.`,
+    sale.orderId !== null && 'O pedido da loja também é excluído.',
+    'Não dá para desfazer.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function buildReassignSaleMutation(sale: Sale, customerId: string): MutationDraft {
+  return {
+    description: `Passar ${SALE_KIND_NOUNS[sale.kind]} de ${formatMoney(sale.totalCents)} para outra cliente`,
+    writes: [{ type: 'merge', collection: 'sales', documentId: sale.id, fields: { customerId } }],
+    dependencyPaths: [buildDocumentPath('customers', customerId)],
+  };
+}

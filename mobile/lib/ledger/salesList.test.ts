@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createCollectionsFixture,
+  createCustomerFixture,
+  createPaymentFixture,
+  createSaleFixture,
+  createTombstoneFixture,
+} from '@freguesia/domain/fixtures/documentFixtures';
+import { selectSalesByCustomer } from '../selectors/saleSelectors';
+import { listActiveMonths, listSalesByDay, type SalesFilter } from './salesList';
+
+const collections = createCollectionsFixture({
+  customers: [
+    createCustomerFixture(),
+    createCustomerFixture({ id: 'sonia', name: 'Sônia Alves' }),
+    createTombstoneFixture({ id: 'merged', mergedIntoCustomerId: 'sonia' }),
+    createTombstoneFixture({ id: 'deleted' }),
+  ],
+  sales: [
+    createSaleFixture({ id: 'january-open', date: '2027-01-05', createdAt: 1 }),
+    createSaleFixture({ id: 'january-paid', date: '2027-01-05', createdAt: 2, payments: [createPaymentFixture()] }),
+    createSaleFixture({ id: 'january-sonia', date: '2027-01-10', customerId: 'sonia' }),
+    createSaleFixture({ id: 'october-merged', date: '2026-10-10', customerId: 'merged' }),
+    createSaleFixture({
+      id: 'july-deleted',
+      date: '2026-07-10',
+      customerId: 'deleted',
+      payments: [createPaymentFixture({ paidDate: '2026-08-02' })],
+    }),
+  ],
+});
+
+function listSaleIds(filter: Partial<SalesFilter>) {
+  const days = listSalesByDay(collections, { status: 'all', monthDate: '2027-01-12', query: '', ...filter });
+  return days.map(({ sales }) => sales.map(({ id }) => id));
+}
+
+test('listSalesByDay groups the sales of the month by day, newest first', () => {
+  assert.deepEqual(listSaleIds({}), [['january-sonia'], ['january-paid', 'january-open']]);
+});
+
+test('listSalesByDay returns the open sales of every month', () => {
+  assert.deepEqual(listSaleIds({ status: 'open' }), [['january-sonia'], ['january-open'], ['october-merged']]);
+});
+
+test('listSalesByDay returns the paid sales of the month only', () => {
+  assert.deepEqual(listSaleIds({ status: 'paid' }), [['january-paid']]);
+});
+
+test('listSalesByDay searches every month, ignoring case, accents and word order', () => {
+  assert.deepEqual(listSaleIds({ query: 'ALVES soni' }), [['january-sonia'], ['october-merged']]);
+});
+
+test('listSalesByDay finds the sales of a deleted customer as "Cliente removida"', () => {
+  assert.deepEqual(listSaleIds({ query: 'removida' }), [['july-deleted']]);
+});
+
+test('listActiveMonths returns the current month and those with a sale or a payment', () => {
+  assert.deepEqual(listActiveMonths(selectSalesByCustomer(collections), '2027-02-03'), [
+    '2027-02-01',
+    '2027-01-01',
+    '2026-10-01',
+    '2026-08-01',
+    '2026-07-01',
+  ]);
+});

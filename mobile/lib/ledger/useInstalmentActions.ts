@@ -1,0 +1,48 @@
+import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import { useCustomer } from '../account/dataHooks';
+import { useSaveMutation } from '../account/useSaveMutation';
+import { usePickDate } from '../overlays/datePickerContext';
+import { getCustomerName } from '../selectors/customerSelectors';
+import { useServices } from '../servicesContext';
+import { useToday } from '../useToday';
+import {
+  buildMarkPaidChange,
+  buildMoveDueDateChange,
+  buildRemovePaymentChange,
+  type UndoableChange,
+} from './paymentMutations';
+
+interface InstalmentActions {
+  /** Un-marking removes only the payment that closed the instalment, and keeps earlier partial payments. */
+  togglePaid(): Promise<void>;
+  moveDueDate(): Promise<void>;
+}
+
+export function useInstalmentActions(receivable: Receivable): InstalmentActions {
+  const { sale, instalment } = receivable;
+  const customerName = getCustomerName(useCustomer(sale.customerId));
+  const { createId } = useServices();
+  const saveMutation = useSaveMutation();
+  const pickDate = usePickDate();
+  const today = useToday();
+
+  async function saveChange({ drafts, ...feedback }: UndoableChange): Promise<void> {
+    await saveMutation(drafts, feedback);
+  }
+
+  return {
+    togglePaid() {
+      const closingPayment = instalment.balanceCents === 0 ? instalment.payments.at(-1) : undefined;
+      return saveChange(
+        closingPayment
+          ? buildRemovePaymentChange(customerName, [{ ...closingPayment, saleId: sale.id }])
+          : buildMarkPaidChange(customerName, receivable, { paymentId: createId(), paidDate: today }),
+      );
+    },
+    async moveDueDate() {
+      const dueDate = await pickDate({ title: 'Novo vencimento', initialDate: instalment.dueDate });
+      if (!dueDate || dueDate === instalment.dueDate) return;
+      await saveChange(buildMoveDueDateChange(customerName, receivable, dueDate));
+    },
+  };
+}
