@@ -1,3 +1,4 @@
+import { formatWeekdayDate } from '@freguesia/domain/dateFormat';
 import type { DatePickerDialogProps } from '@freguesia/mobile/lib/services';
 import { useState, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
@@ -34,15 +35,16 @@ function DateDialog({ title, initialDate, minimumDate, maximumDate, onClose }: D
   return (
     <dialog ref={showModal} className="preview-dialog" aria-label={title} onCancel={() => onClose(null)}>
       <h2>{title}</h2>
+      <p>{date ? formatWeekdayDate(date) : 'Escolha uma data'}</p>
       <form action={() => onClose(date)}>
         <input
           type="date"
           aria-label="Data escolhida"
           required
           min={minimumDate}
-          max={maximumDate}
-          value={date}
-          onChange={(event) => setDate(event.target.value)}
+          max={maximumDate ?? '9999-12-31'}
+          defaultValue={initialDate}
+          onChange={(event) => setDate(event.target.validity.valid ? event.target.value : '')}
         />
         <div className="actions">
           <button type="button" onClick={() => onClose(null)}>
