@@ -32,7 +32,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 export function buildAppConfig({ name, applicationId, scheme }: AppIdentity): ExpoConfig {
   const config: ExpoConfig = {
     name,
-    slug: 'freguesia',
+    slug: scheme,
     scheme,
     version,
     platforms: ['android', 'ios'],

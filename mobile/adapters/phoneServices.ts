@@ -34,6 +34,7 @@ export function createPhoneServices(): PhoneServices {
     sharing: nativeSharing,
     device: nativeDevice,
     DatePickerDialog: Platform.OS === 'ios' ? IosDatePickerDialog : AndroidDatePickerDialog,
-    SheetTextInput: BottomSheetTextInput,
+    // The library types its ref as possibly undefined, where React's convention is null.
+    SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
   };
 }

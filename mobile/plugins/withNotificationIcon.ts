@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
