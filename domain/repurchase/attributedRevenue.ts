@@ -16,6 +16,7 @@ export function calculateAttributedRevenueCents(
   preferences: CustomerPreferences,
   period: Period,
 ): number {
+  if (preferences.size === 0) return 0;
   const periodSales = customerSales.filter((sale) => sale.totalCents > 0 && isInPeriod(sale.date, period));
   return sumBy(periodSales, (sale) => {
     const remindedLines = sale.lines.filter(({ productRef }) => {

@@ -49,14 +49,18 @@ export function RepurchaseCardActions({ card }: { card: RepurchaseCard }): React
         accessibilityLabel={`Lembrar ${customer.name}`}
         onPress={() => openSheet(<ReminderSheet card={card} />)}
       />
-      {sellButton}
-      <Button
-        variant="secondary"
-        size="small"
-        label="Adiar"
-        accessibilityLabel={`Adiar ${customer.name}`}
-        onPress={() => openSheet(<SnoozeSheet card={card} />)}
-      />
+      {/* On a narrow screen these two wrap together. */}
+      <ButtonRow>
+        {' '}
+        {sellButton}
+        <Button
+          variant="secondary"
+          size="small"
+          label="Adiar"
+          accessibilityLabel={`Adiar ${customer.name}`}
+          onPress={() => openSheet(<SnoozeSheet card={card} />)}
+        />
+      </ButtonRow>
     </ButtonRow>
   );
 }

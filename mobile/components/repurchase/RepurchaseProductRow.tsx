@@ -43,17 +43,15 @@ export function RepurchaseProductRow({
         <ProductPhoto url={purchase.product?.thumbnailUrl} size={52} />
         <View style={styles.details}>
           <View style={styles.line}>
-            <AppText variant="bodyMedium" numberOfLines={2}>
+            <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
             {purchase.preference && <SyncMark collection="repurchasePreferences" documentId={purchase.preference.id} />}
+            <Icon name="edit-2" size={13} color="subtle" />
           </View>
-          <View style={[styles.line, styles.age]}>
-            <AppText variant="caption" color="muted">
-              {ageText}
-            </AppText>
-            <Icon name="edit-2" size={12} color="subtle" />
-          </View>
+          <AppText variant="caption" color="muted" style={styles.age}>
+            {ageText}
+          </AppText>
           {status !== 'dismissed' && (
             <ProgressBar
               label="Quanto já usou"
@@ -72,5 +70,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1 },
   age: { marginBottom: spacing.xs },
 });

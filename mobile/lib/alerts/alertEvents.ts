@@ -3,16 +3,14 @@ import { addDays, type CalendarDate } from '@freguesia/domain/calendarDate';
 import type { AccountProfile } from '@freguesia/domain/documents/account';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
-import type { Sale } from '@freguesia/domain/documents/sale';
-import { isTrackedPurchase, type LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
-import { getListingDate, getRepurchaseStatus } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { listReceivables } from '@freguesia/domain/sales/ledgerTotals';
-import { selectLatestPurchases } from '../repurchase/purchaseSelectors';
+import { getListingDate, type RepurchaseStatus } from '@freguesia/domain/repurchase/repurchaseStatus';
+import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import { selectRepurchaseStates, type RepurchaseState } from '../repurchase/purchaseSelectors';
 import { routes } from '../routes';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { findCustomer, selectCustomers } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
+import { selectCustomerBalance, selectSalesByCustomer } from '../selectors/saleSelectors';
 
 export type AlertKind = 'birthday' | 'instalmentToday' | 'instalmentTomorrow' | 'repurchase';
 
@@ -37,51 +35,52 @@ export interface AlertSource {
   toggles: AlertToggles;
 }
 
-const listBirthdayEvents = memoizeSelector((customers: readonly Customer[], startDate: CalendarDate) =>
+const ALERTING_STATUSES: readonly RepurchaseStatus[] = ['due', 'upcoming', 'later', 'snoozed', 'cooldown'];
+
+const listBirthdayEvents = memoizeSelector((customers: readonly Customer[], today: CalendarDate) =>
   customers.flatMap((customer): AlertEvent[] => {
-    const date = getNextBirthdayDate(customer, startDate);
+    const date = getNextBirthdayDate(customer, today);
     return date ? [{ kind: 'birthday', date, customer, route: routes.customer(customer.id) }] : [];
   }),
 );
 
 const listInstalmentEvents = memoizeSelector(
-  (customerSales: readonly Sale[], customer: Customer | null, startDate: CalendarDate) =>
-    listReceivables(customerSales)
+  (receivables: readonly Receivable[], customer: Customer | null, today: CalendarDate) =>
+    receivables
       .flatMap(({ sale, instalment: { dueDate } }): AlertEvent[] => [
         { kind: 'instalmentTomorrow', date: addDays(dueDate, -1), customer, route: routes.sale(sale.id) },
         { kind: 'instalmentToday', date: dueDate, customer, route: routes.sale(sale.id) },
       ])
-      .filter((event) => event.date >= startDate),
+      .filter((event) => event.date >= today),
 );
 
 const listRepurchaseEvents = memoizeSelector(
-  (purchases: readonly LatestPurchase[], customer: Customer, startDate: CalendarDate) => {
+  ({ customer, purchasesByStatus }: RepurchaseState, today: CalendarDate) => {
     const route = routes.customer(customer.id);
-    return purchases
-      .filter(isTrackedPurchase)
-      .filter((purchase) => !['dismissed', 'older'].includes(getRepurchaseStatus(purchase, startDate)))
+    return ALERTING_STATUSES.flatMap((status) => purchasesByStatus.get(status) ?? [])
       .map((purchase): AlertEvent => ({ kind: 'repurchase', date: getListingDate(purchase), customer, route }))
-      .filter((event) => event.date >= startDate);
+      .filter((event) => event.date >= today);
   },
 );
 
-/** Yields the events of the enabled kinds on or after `startDate`, lazily and in no particular order. */
+/** Yields the events of the enabled kinds on or after `today`, lazily and in no particular order. */
 export function* iterateAlertEvents(
   { collections, catalog, toggles }: AlertSource,
-  startDate: CalendarDate,
+  today: CalendarDate,
 ): Generator<AlertEvent> {
-  const customers = selectCustomers(collections);
-  if (toggles.birthdayAlertsEnabled) yield* listBirthdayEvents(customers, startDate);
+  if (toggles.birthdayAlertsEnabled) yield* listBirthdayEvents(selectCustomers(collections), today);
   if (toggles.instalmentAlertsEnabled) {
-    for (const [customerId, customerSales] of selectSalesByCustomer(collections))
-      yield* listInstalmentEvents(customerSales, findCustomer(collections, customerId), startDate);
+    for (const [customerId, customerSales] of selectSalesByCustomer(collections)) {
+      const { receivables } = selectCustomerBalance(customerSales, today);
+      if (receivables.length > 0)
+        yield* listInstalmentEvents(receivables, findCustomer(collections, customerId), today);
+    }
   }
   if (toggles.repurchaseAlertsEnabled) {
-    for (const customer of customers)
-      yield* listRepurchaseEvents(selectLatestPurchases(collections, catalog, customer.id), customer, startDate);
+    for (const state of selectRepurchaseStates(collections, catalog, today)) yield* listRepurchaseEvents(state, today);
   }
 }
 
-export function hasAlertEvents(source: AlertSource, startDate: CalendarDate): boolean {
-  return !iterateAlertEvents(source, startDate).next().done;
+export function hasAlertEvents(source: AlertSource, today: CalendarDate): boolean {
+  return !iterateAlertEvents(source, today).next().done;
 }

@@ -1,15 +1,30 @@
 import { groupBy } from '@freguesia/domain/arrays';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Collections } from '@freguesia/domain/documents/collections';
-import type { RepurchasePreference } from '@freguesia/domain/documents/customer';
+import type { Customer, RepurchasePreference } from '@freguesia/domain/documents/customer';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import {
+  isTrackedPurchase,
   listLatestPurchases,
   type CustomerPreferences,
   type LatestPurchase,
+  type TrackedPurchase,
 } from '@freguesia/domain/repurchase/latestPurchases';
+import { getRepurchaseStatus, type RepurchaseStatus } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { resolveCustomerId } from '../selectors/customerSelectors';
+import { findLiveDocument } from '../selectors/liveDocuments';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectCustomerSales } from '../selectors/saleSelectors';
+import { selectCustomerSales, selectSalesByCustomer } from '../selectors/saleSelectors';
+
+/** One customer's reminders on one day. */
+export interface RepurchaseState {
+  customer: Customer;
+  sales: readonly Sale[];
+  /** Includes those of the customers merged into her. */
+  preferences: CustomerPreferences;
+  purchasesByStatus: ReadonlyMap<RepurchaseStatus, readonly TrackedPurchase[]>;
+}
 
 const NO_PREFERENCES: CustomerPreferences = new Map();
 
@@ -37,22 +52,43 @@ const groupPreferencesByCustomer = memoizeSelector(
   },
 );
 
-/** Includes the preferences of the customers merged into `customerId`. */
-export function selectCustomerPreferences(
-  { repurchasePreferences, customers }: Collections,
-  customerId: string,
-): CustomerPreferences {
-  return groupPreferencesByCustomer(repurchasePreferences, customers).get(customerId) ?? NO_PREFERENCES;
-}
-
 const listMemoizedPurchases = memoizeSelector(listLatestPurchases);
 
-/** Newest first, for a live `customerId`. An unchanged customer keeps her array, so selectors memoize on it. */
+/** Newest first, with merges followed. An unchanged customer keeps her array, so selectors memoize on it. */
 export function selectLatestPurchases(
   collections: Collections,
   catalog: Catalog,
   customerId: string,
 ): readonly LatestPurchase[] {
-  const preferences = selectCustomerPreferences(collections, customerId);
+  const preferencesByCustomer = groupPreferencesByCustomer(collections.repurchasePreferences, collections.customers);
+  const preferences = preferencesByCustomer.get(resolveCustomerId(collections, customerId)) ?? NO_PREFERENCES;
   return listMemoizedPurchases(selectCustomerSales(collections, customerId), preferences, catalog);
 }
+
+const buildRepurchaseState = memoizeSelector(
+  (
+    sales: readonly Sale[],
+    customer: Customer,
+    preferences: CustomerPreferences,
+    catalog: Catalog,
+    today: CalendarDate,
+  ): RepurchaseState => {
+    const purchases = listLatestPurchases(sales, preferences, catalog).filter(isTrackedPurchase);
+    const purchasesByStatus = groupBy(purchases, (purchase) => getRepurchaseStatus(purchase, today));
+    return { customer, sales, preferences, purchasesByStatus };
+  },
+);
+
+/** Returns the state of each live customer who has sales. A save recomputes only its own customer's. */
+export const selectRepurchaseStates = memoizeSelector(
+  (collections: Collections, catalog: Catalog, today: CalendarDate): readonly RepurchaseState[] => {
+    const preferencesByCustomer = groupPreferencesByCustomer(collections.repurchasePreferences, collections.customers);
+    const states: RepurchaseState[] = [];
+    selectSalesByCustomer(collections).forEach((sales, customerId) => {
+      const customer = findLiveDocument(collections.customers, customerId);
+      const preferences = preferencesByCustomer.get(customerId) ?? NO_PREFERENCES;
+      if (customer) states.push(buildRepurchaseState(sales, customer, preferences, catalog, today));
+    });
+    return states;
+  },
+);

@@ -1,12 +1,7 @@
-import { groupBy } from '@freguesia/domain/arrays';
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
-import {
-  isTrackedPurchase,
-  type LatestPurchase,
-  type TrackedPurchase,
-} from '@freguesia/domain/repurchase/latestPurchases';
+import type { TrackedPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import {
   countDaysUntilDue,
   getListingDate,
@@ -15,9 +10,8 @@ import {
 } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { compareText } from '@freguesia/domain/text';
 import type { Catalog } from '../selectors/catalogSelectors';
-import { selectCustomers } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectLatestPurchases } from './purchaseSelectors';
+import { selectRepurchaseStates } from './purchaseSelectors';
 
 /** One customer's products that have the same status. */
 export interface RepurchaseCard {
@@ -30,12 +24,13 @@ export interface RepurchaseCard {
   distanceDays: number;
 }
 
-const groupPurchasesByStatus = memoizeSelector((purchases: readonly LatestPurchase[], today: CalendarDate) =>
-  groupBy(purchases.filter(isTrackedPurchase), (purchase) => getRepurchaseStatus(purchase, today)),
-);
-
 const buildCard = memoizeSelector(
-  (purchases: TrackedPurchase[], customer: Customer, status: RepurchaseStatus, today: CalendarDate): RepurchaseCard => {
+  (
+    purchases: readonly TrackedPurchase[],
+    customer: Customer,
+    status: RepurchaseStatus,
+    today: CalendarDate,
+  ): RepurchaseCard => {
     const getDistanceDays = (purchase: TrackedPurchase): number => Math.abs(countDaysUntilDue(purchase, today));
     const closestPurchase = purchases.reduce((closest, purchase) =>
       getDistanceDays(purchase) < getDistanceDays(closest) ? purchase : closest,
@@ -52,9 +47,8 @@ export function listRepurchaseCards(
   status: RepurchaseStatus,
 ): RepurchaseCard[] {
   const cards: RepurchaseCard[] = [];
-  for (const customer of selectCustomers(collections)) {
-    const latestPurchases = selectLatestPurchases(collections, catalog, customer.id);
-    const purchases = groupPurchasesByStatus(latestPurchases, today).get(status);
+  for (const { customer, purchasesByStatus } of selectRepurchaseStates(collections, catalog, today)) {
+    const purchases = purchasesByStatus.get(status);
     if (purchases) cards.push(buildCard(purchases, customer, status, today));
   }
   return cards.sort(

@@ -5,8 +5,7 @@ import { calculateAttributedRevenueCents } from '@freguesia/domain/repurchase/at
 import { estimateRepurchaseCents } from '@freguesia/domain/repurchase/latestPurchases';
 import type { RepurchaseStatus } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { Catalog } from '../selectors/catalogSelectors';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
-import { selectCustomerPreferences } from './purchaseSelectors';
+import { selectRepurchaseStates } from './purchaseSelectors';
 import { listRepurchaseCards, type RepurchaseCard } from './repurchaseCards';
 
 export type RepurchaseSegment = 'now' | 'upcoming' | 'snoozed';
@@ -43,12 +42,15 @@ export function buildRepurchaseList(
 ): RepurchaseList {
   const listCards: ListCards = (status) => listRepurchaseCards(collections, catalog, today, status);
   const { countedCards, rows } = buildSegment(view, listCards);
+  const monthPeriod = getMonthPeriod(today);
   return {
     rows,
     dueCustomerCount: view.segment === 'now' ? countedCards.length : listCards('due').length,
     customerCount: new Set(countedCards.map((card) => card.customer)).size,
     estimatedCents: sumBy(countedCards, (card) => sumBy(card.purchases, estimateRepurchaseCents)),
-    attributedRevenueCents: sumAttributedRevenueCents(collections, today),
+    attributedRevenueCents: sumBy(selectRepurchaseStates(collections, catalog, today), ({ sales, preferences }) =>
+      calculateAttributedRevenueCents(sales, preferences, monthPeriod),
+    ),
   };
 }
 
@@ -95,14 +97,4 @@ function buildOlderRows(cards: readonly RepurchaseCard[], isExpanded: boolean): 
 
 function fillEmptyRows(rows: RepurchaseRow[]): RepurchaseRow[] {
   return rows.length > 0 ? rows : [{ key: 'empty', type: 'empty' }];
-}
-
-function sumAttributedRevenueCents(collections: Collections, today: CalendarDate): number {
-  const period = getMonthPeriod(today);
-  let totalCents = 0;
-  selectSalesByCustomer(collections).forEach((customerSales, customerId) => {
-    const preferences = selectCustomerPreferences(collections, customerId);
-    if (preferences.size > 0) totalCents += calculateAttributedRevenueCents(customerSales, preferences, period);
-  });
-  return totalCents;
 }
