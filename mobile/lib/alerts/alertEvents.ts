@@ -33,54 +33,56 @@ export interface AlertSource {
   collections: Collections;
   catalog: Catalog;
   toggles: AlertToggles;
+  today: CalendarDate;
 }
 
 const ALERTING_STATUSES: readonly RepurchaseStatus[] = ['due', 'upcoming', 'later', 'snoozed', 'cooldown'];
 
-const listBirthdayEvents = memoizeSelector((customers: readonly Customer[], today: CalendarDate) =>
+const listBirthdayEvents = memoizeSelector((customers: readonly Customer[], startDate: CalendarDate) =>
   customers.flatMap((customer): AlertEvent[] => {
-    const date = getNextBirthdayDate(customer, today);
+    const date = getNextBirthdayDate(customer, startDate);
     return date ? [{ kind: 'birthday', date, customer, route: routes.customer(customer.id) }] : [];
   }),
 );
 
 const listInstalmentEvents = memoizeSelector(
-  (receivables: readonly Receivable[], customer: Customer | null, today: CalendarDate) =>
+  (receivables: readonly Receivable[], customer: Customer | null, startDate: CalendarDate) =>
     receivables
       .flatMap(({ sale, instalment: { dueDate } }): AlertEvent[] => [
         { kind: 'instalmentTomorrow', date: addDays(dueDate, -1), customer, route: routes.sale(sale.id) },
         { kind: 'instalmentToday', date: dueDate, customer, route: routes.sale(sale.id) },
       ])
-      .filter((event) => event.date >= today),
+      .filter((event) => event.date >= startDate),
 );
 
 const listRepurchaseEvents = memoizeSelector(
-  ({ customer, purchasesByStatus }: RepurchaseState, today: CalendarDate) => {
+  ({ customer, purchasesByStatus }: RepurchaseState, startDate: CalendarDate) => {
     const route = routes.customer(customer.id);
     return ALERTING_STATUSES.flatMap((status) => purchasesByStatus.get(status) ?? [])
       .map((purchase): AlertEvent => ({ kind: 'repurchase', date: getListingDate(purchase), customer, route }))
-      .filter((event) => event.date >= today);
+      .filter((event) => event.date >= startDate);
   },
 );
 
-/** Yields the events of the enabled kinds on or after `today`, lazily and in no particular order. */
+/** Yields the events of the enabled kinds on or after `startDate`, lazily and in no particular order. */
 export function* iterateAlertEvents(
-  { collections, catalog, toggles }: AlertSource,
-  today: CalendarDate,
+  { collections, catalog, toggles, today }: AlertSource,
+  startDate: CalendarDate,
 ): Generator<AlertEvent> {
-  if (toggles.birthdayAlertsEnabled) yield* listBirthdayEvents(selectCustomers(collections), today);
+  if (toggles.birthdayAlertsEnabled) yield* listBirthdayEvents(selectCustomers(collections), startDate);
   if (toggles.instalmentAlertsEnabled) {
     for (const [customerId, customerSales] of selectSalesByCustomer(collections)) {
       const { receivables } = selectCustomerBalance(customerSales, today);
       if (receivables.length > 0)
-        yield* listInstalmentEvents(receivables, findCustomer(collections, customerId), today);
+        yield* listInstalmentEvents(receivables, findCustomer(collections, customerId), startDate);
     }
   }
   if (toggles.repurchaseAlertsEnabled) {
-    for (const state of selectRepurchaseStates(collections, catalog, today)) yield* listRepurchaseEvents(state, today);
+    for (const state of selectRepurchaseStates(collections, catalog, today))
+      yield* listRepurchaseEvents(state, startDate);
   }
 }
 
-export function hasAlertEvents(source: AlertSource, today: CalendarDate): boolean {
-  return !iterateAlertEvents(source, today).next().done;
+export function hasAlertEvents(source: AlertSource): boolean {
+  return !iterateAlertEvents(source, source.today).next().done;
 }

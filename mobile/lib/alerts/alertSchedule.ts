@@ -1,5 +1,5 @@
 import { groupBy } from '@freguesia/domain/arrays';
-import { toCalendarDate, toLocalDate, type CalendarDate } from '@freguesia/domain/calendarDate';
+import { addDays, toCalendarDate, toLocalDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { compareText, formatList } from '@freguesia/domain/text';
 import { routes } from '../routes';
 import { getCustomerName } from '../selectors/customerSelectors';
@@ -24,10 +24,10 @@ const KIND_TEXTS: readonly { kind: AlertKind; title: string; buildLine(names: st
 ];
 
 /** Returns one 9:00 digest for each of the next `MAX_DIGEST_COUNT` days that have events, earliest first. */
-export function buildAlertSchedule(source: AlertSource, now: number): ScheduledNotification[] {
-  const eventsByDate = groupBy(iterateAlertEvents(source, toCalendarDate(now)), (event) => event.date);
-  return Array.from(eventsByDate)
-    .filter(([date]) => getAlertTimestamp(date) > now)
+export function buildAlertSchedule(source: Omit<AlertSource, 'today'>, now: number): ScheduledNotification[] {
+  const today = toCalendarDate(now);
+  const startDate = now < getAlertTimestamp(today) ? today : addDays(today, 1);
+  return Array.from(groupBy(iterateAlertEvents({ ...source, today }, startDate), (event) => event.date))
     .sort(([leftDate], [rightDate]) => compareText(leftDate, rightDate))
     .slice(0, MAX_DIGEST_COUNT)
     .map(([date, events]) => buildDigest(date, events));

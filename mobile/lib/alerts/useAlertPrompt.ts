@@ -40,6 +40,6 @@ export function useAlertPrompt(): AlertPrompt {
     storage.setItem(DISMISSED_STORAGE_KEY, 'true').catch(() => undefined);
   }
 
-  const isVisible = permission === 'undetermined' && !isDismissed && hasAlertEvents(source, today);
+  const isVisible = permission === 'undetermined' && !isDismissed && hasAlertEvents({ ...source, today });
   return { isVisible, requestPermission, dismissPrompt };
 }
