@@ -7,12 +7,13 @@ import type { AssistantContext } from './assistantContext';
 import { parseSale, resolveCustomer } from './customerHistory';
 import { WEEKLY_INSTRUCTIONS } from './instructions';
 import { validateReplyText } from './modelReply';
+import type { PurchasedItem } from './promptData';
 import { redactProductName } from './redactProductName';
 import { formatWeeklyFigures, getWeekPeriod } from './weeklyFigures';
 
 const SALES_PAGE_SIZE = 2000;
 const MAX_BUYER_COUNT = 20;
-const MAX_LINES_PER_BUYER = 10;
+const MAX_PRODUCTS_PER_BUYER = 10;
 
 interface Buyer {
   /** '' for a deleted customer. */
@@ -33,13 +34,7 @@ export async function summarizeWeek(context: AssistantContext): Promise<string> 
   const buyers = await listTopBuyers(accountReference, weekSales);
   const customers = buyers.map((buyer) => ({
     firstName: getFirstName(buyer.name),
-    purchases: buyer.sales
-      .flatMap((sale) => sale.lines)
-      .slice(0, MAX_LINES_PER_BUYER)
-      .map((line) => ({
-        productName: redactProductName(line, [buyer.name, account.displayName]),
-        quantity: line.quantity,
-      })),
+    purchases: listPurchasedItems(buyer.sales, [buyer.name, account.displayName]),
   }));
   const reply = await context.promptModel(WEEKLY_INSTRUCTIONS, { kind: 'weekly', customers });
   return `${figuresText}\n\n${validateReplyText(reply)}`;
@@ -80,4 +75,12 @@ async function listTopBuyers(accountReference: DocumentReference, sales: readonl
 
 function calculateSpentCents(buyer: Buyer): number {
   return sumBy(buyer.sales, (sale) => sale.totalCents);
+}
+
+function listPurchasedItems(sales: readonly Sale[], personNames: readonly string[]): PurchasedItem[] {
+  const lines = sales.flatMap((sale) => sale.lines);
+  const linesByName = groupBy(lines, (line) => redactProductName(line, personNames));
+  return [...linesByName]
+    .slice(0, MAX_PRODUCTS_PER_BUYER)
+    .map(([productName, productLines]) => ({ productName, quantity: sumBy(productLines, (line) => line.quantity) }));
 }
