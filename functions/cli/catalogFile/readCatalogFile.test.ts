@@ -177,3 +177,9 @@ test('readCatalogFile refuses a workbook with two catalog sheets', async () => {
 test('readCatalogFile refuses an .xlsx file that is not a workbook', async () => {
   await assert.rejects(readContent(CLEAN_CSV, 'xlsx'), { name: 'CommandError', message: /^Cannot read the file/ });
 });
+
+test('readCatalogFile refuses a workbook whose leading zeros come from a number format', async () => {
+  const rows = [TITLES, [{ value: 7, type: Number, format: '000' }, 'Batom', 24.5]];
+
+  await assert.rejects(readWorkbook(rows), { message: /^Row 2: .*leading zeros.*CSV UTF-8/ });
+});

@@ -2,9 +2,9 @@ import { readFile, stat } from 'node:fs/promises';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import readExcelFile from 'read-excel-file/node';
 import { CommandError } from '../commandError';
 import { findHeaderRowIndex, MAX_HEADER_ROW_NUMBER } from './header';
+import { readCatalogSheet } from './readCatalogSheet';
 
 // Polyfill for ensureString. Node 20's TextDecoder reads Windows-1252 as ISO-8859-1, which loses "–", "’" and "™".
 Object.assign(globalThis, { TextDecoder });
@@ -61,23 +61,6 @@ function parseCsv(text: string): Table | null {
 }
 
 async function parseWorkbook(bytes: Buffer): Promise<Table | null> {
-  const sheets = await readExcelFile(bytes).catch(throwReadError);
-  const catalogSheets = sheets
-    .map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(formatCell)) }))
-    .filter(({ rows }) => findHeaderRowIndex(rows) !== -1);
-  if (catalogSheets.length > 1) {
-    const sheetNames = catalogSheets.map(({ name }) => JSON.stringify(name)).join(' and ');
-    throw new CommandError(`Sheets ${sheetNames} each have a catalog header. Put all the products in one sheet.`);
-  }
-  return catalogSheets[0] ? { rows: catalogSheets[0].rows, delimiter: null } : null;
-}
-
-/** A fraction is rounded to two places, as Excel shows a calculated price. */
-function formatCell(value: unknown): string {
-  if (value instanceof Date) return value.toJSON() ?? '';
-  if (typeof value === 'number' && !Number.isInteger(value)) {
-    // Excel keeps 15 significant digits, so it rounds 1.005 up where `toFixed` alone rounds it down.
-    return (Math.round(Number((value * 100).toPrecision(15))) / 100).toFixed(2);
-  }
-  return String(value ?? '');
+  const rows = await readCatalogSheet(bytes);
+  return rows && { rows, delimiter: null };
 }
