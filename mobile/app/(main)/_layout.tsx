@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AlertScheduler } from '../../components/alerts/AlertScheduler';
 import { NewOrderNotifier } from '../../components/orders/NewOrderNotifier';
 import { FORM_SCREEN_OPTIONS, STACK_OPTIONS } from '../../components/shell/stackOptions';
 
@@ -14,6 +15,7 @@ export default function MainLayout(): ReactElement {
         <Stack.Screen name="sales/new" options={FORM_SCREEN_OPTIONS} />
       </Stack>
       <NewOrderNotifier />
+      <AlertScheduler />
     </>
   );
 }

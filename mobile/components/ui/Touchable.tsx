@@ -10,6 +10,9 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'chi
   children: ReactNode | ((isPending: boolean) => ReactNode);
 }
 
+/** A local save ends sooner, so it shows no spinner. */
+const PENDING_DELAY_MS = 250;
+
 /** The base of every control: a button role, pressed feedback and the double-tap guard. */
 export function Touchable({ onPress, style, children, ...props }: TouchableProps): ReactElement {
   const isPendingRef = useRef(false);
@@ -21,10 +24,11 @@ export function Touchable({ onPress, style, children, ...props }: TouchableProps
     if (!(result instanceof Promise)) return;
 
     isPendingRef.current = true;
-    setIsPending(true);
+    const timeoutId = setTimeout(() => setIsPending(true), PENDING_DELAY_MS);
     try {
       await result;
     } finally {
+      clearTimeout(timeoutId);
       isPendingRef.current = false;
       setIsPending(false);
     }

@@ -1,0 +1,38 @@
+import { test } from './support/screenshotTest';
+
+test('order list', async ({ app, page }) => {
+  await app.open('/orders');
+  await app.capture('orders/list');
+  await page.evaluate(() => {
+    const { server, accountId } = window.preview;
+    const { id, ...order } = server.readDocument(accountId, 'orders', 'order-renata-farias');
+    server.writeDocument(accountId, 'orders', `${id}-copy`, { ...order, shopperName: 'Lia Duarte' });
+  });
+  await app.capture('orders/list-new-order');
+
+  await app.open('/orders');
+  await page.evaluate(() => window.preview.setOnline(false));
+  await page.getByRole('radio', { name: 'Vendidos' }).click();
+  await app.capture('orders/list-converted-offline');
+  await page.getByRole('button', { name: /Nº/ }).click();
+  await app.capture('orders/detail-converted');
+
+  await app.open('/orders', { scenario: 'empty' });
+  await app.capture('orders/list-empty');
+  await app.open('/orders', { scenario: 'overflow' });
+  await app.capture('orders/list-overflow');
+});
+
+test('order detail', async ({ app, page }) => {
+  await app.open('/orders/order-renata-farias');
+  await app.capture('orders/detail');
+  await page.getByRole('button', { name: 'Recusar' }).click();
+  await app.capture('orders/detail-reject');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Recusar' }).click();
+  await app.capture('orders/detail-reject-message');
+
+  await app.open('/orders/order-renata-farias', { scenario: 'overflow' });
+  await app.capture('orders/detail-overflow');
+  await app.open('/orders/unknown');
+  await app.capture('orders/detail-not-found');
+});
