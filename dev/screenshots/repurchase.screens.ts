@@ -40,8 +40,8 @@ test('snooze and dismissal, pending and failed', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Adiadas' }).click();
   await app.capture('repurchase/dismissed-pending', { height: 1100 });
   await page.evaluate(() => {
-    window.preview.server.setMode('refusingWrites');
     window.preview.setOnline(true);
+    window.preview.server.setMode('refusingWrites');
   });
   await page.getByText('1 alteração não foi salva').last().waitFor();
   await app.capture('repurchase/dismissed-failed', { height: 1100 });

@@ -1,4 +1,4 @@
-import { createCustomerFixture } from '@freguesia/domain/fixtures/documentFixtures';
+import { createCustomerFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { test } from './support/screenshotTest';
 
 test('today', async ({ app, page }) => {
@@ -17,6 +17,14 @@ test('today of a new account', async ({ app, page }) => {
   await app.capture('today/setup-checklist');
   await page.getByRole('button', { name: 'Esconder os primeiros passos' }).click();
   await app.capture('today/empty');
+});
+
+test('today with reminders that are not due', async ({ app }) => {
+  await app.open('/', {
+    scenario: 'empty',
+    accountData: { customers: [createCustomerFixture()], sales: [createSaleFixture()] },
+  });
+  await app.capture('today/nothing-due');
 });
 
 test('today with more birthdays than fit', async ({ app }) => {

@@ -11,7 +11,7 @@ export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement 
   const { recordReminder } = useRepurchaseActions();
   const storeUrl = useStoreUrl();
   const { customer } = card;
-  const returnText = card.status === 'upcoming' ? 'na hora de repor' : `em ${COOLDOWN_DAYS} dias`;
+  const returnText = card.status === 'upcoming' ? 'na hora de repor' : `em\u00a0${COOLDOWN_DAYS}\u00a0dias`;
   return (
     <MessageSheet
       title={`Lembrar ${getFirstName(customer.name)}`}

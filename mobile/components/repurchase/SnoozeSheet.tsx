@@ -10,6 +10,7 @@ import { useToday } from '../../lib/useToday';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { RowGroup } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ProductPhoto } from '../ui/ProductPhoto';
 import { Section } from '../ui/Section';
@@ -48,22 +49,17 @@ export function SnoozeSheet({ card }: { card: RepurchaseCard }): ReactElement {
         label="Escolher a data"
         onPress={snoozeUntilPickedDate}
       />
-      <Section title="Parou de usar?">
+      <Section title="Não usa mais?">
         <RowGroup>
           {card.purchases.map((purchase) => (
             <ListRow
               key={purchase.productRef}
               leading={<ProductPhoto url={purchase.product?.thumbnailUrl} size={40} />}
               title={getProductName(purchase)}
-              action={
-                <Button
-                  variant="secondary"
-                  size="small"
-                  label="Não usa mais"
-                  accessibilityLabel={`Não usa mais ${getProductName(purchase)}`}
-                  onPress={() => dismissProducts({ customer: card.customer, purchases: [purchase] })}
-                />
-              }
+              subtitle="Parar de lembrar"
+              aria-label={`Não usa mais ${getProductName(purchase)}`}
+              trailing={<Icon name="x-circle" color="subtle" />}
+              onPress={() => dismissProducts({ customer: card.customer, purchases: [purchase] })}
             />
           ))}
         </RowGroup>

@@ -9,12 +9,14 @@ interface TodayRowProps extends Omit<ListRowProps, 'action'> {
   onAction(): void;
 }
 
-/** The screen width, in points at 100% text, below which a button beside the name would cut it. */
-const MIN_INLINE_ACTION_WIDTH = 310;
+// Screen widths in points at 100% text. Below each, that part would leave too little room for the name.
+const MIN_WIDTH_FOR_PICTURE = 350;
+const MIN_WIDTH_FOR_INLINE_ACTION = 270;
 
 /** A row that opens its record, with its one action beside or under it. */
-export function TodayRow({ actionLabel, onAction, ...rowProps }: TodayRowProps): ReactElement {
+export function TodayRow({ actionLabel, onAction, leading, ...rowProps }: TodayRowProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
   const button = (
     <Button
       variant="soft"
@@ -24,11 +26,12 @@ export function TodayRow({ actionLabel, onAction, ...rowProps }: TodayRowProps):
       onPress={onAction}
     />
   );
-  if (width / fontScale >= MIN_INLINE_ACTION_WIDTH) return <ListRow {...rowProps} action={button} />;
+  if (scaledWidth >= MIN_WIDTH_FOR_INLINE_ACTION)
+    return <ListRow {...rowProps} leading={scaledWidth >= MIN_WIDTH_FOR_PICTURE && leading} action={button} />;
 
   return (
     <>
-      <ListRow {...rowProps} />
+      <ListRow {...rowProps} leading={leading} />
       <View style={styles.stackedAction}>{button}</View>
     </>
   );

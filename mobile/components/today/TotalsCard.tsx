@@ -10,7 +10,6 @@ import { colors, sizes, spacing } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
 import { AppText } from '../ui/AppText';
 import { MoneyText } from '../ui/MoneyText';
-import { useStatsFitInRow } from '../ui/StatsCard';
 import { Touchable } from '../ui/Touchable';
 
 /** The month's money. Each figure opens the list behind it. */
@@ -21,7 +20,6 @@ export function TotalsCard({ totals }: { totals: MonthTotals }): ReactElement {
     { label: 'Em atraso', value: formatMoney(totals.overdueCents), route: routes.debtors },
     { label: 'Lucro do mês', value: formatMoney(totals.profitCents), route: routes.sales },
   ];
-  const fitsInRow = useStatsFitInRow(stats);
 
   return (
     <View style={styles.card}>
@@ -35,13 +33,13 @@ export function TotalsCard({ totals }: { totals: MonthTotals }): ReactElement {
         </AppText>
         <MoneyText variant="headline" color="inverse" maxFontSizeMultiplier={1} amountCents={totals.receivedCents} />
       </Touchable>
-      <View style={fitsInRow && styles.columns}>
+      <View style={styles.stats}>
         {stats.map(({ label, value, route }) => (
           <Touchable
             key={label}
             aria-label={`${label}: ${value}`}
             onPress={() => router.navigate(route)}
-            style={[styles.stat, fitsInRow ? styles.column : styles.line]}
+            style={styles.stat}
           >
             <AppText variant="caption" color="accentLight">
               {label}
@@ -65,9 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentDark,
   },
   received: { paddingBottom: 6, borderBottomWidth: 1, borderColor: colors.accentDarkDivider },
-  columns: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
-  stat: { minHeight: sizes.touchTarget },
-  column: { flexGrow: 1, justifyContent: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingVertical: spacing.sm },
+  stat: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -5,7 +5,6 @@ import type { TrackedPurchase } from '@freguesia/domain/repurchase/latestPurchas
 import {
   countDaysUntilDue,
   getListingDate,
-  getRepurchaseStatus,
   type RepurchaseStatus,
 } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { compareText } from '@freguesia/domain/text';

@@ -6,7 +6,6 @@ import { getProductName, isTrackedPurchase, type LatestPurchase } from '@fregues
 import { calculateMedianIntervalDays } from '@freguesia/domain/repurchase/medianInterval';
 import { getDueDate, getRepurchaseStatus, isDismissed, LEAD_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { Catalog } from '../selectors/catalogSelectors';
-import { resolveCustomerId } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectCustomerSales } from '../selectors/saleSelectors';
 import { selectLatestPurchases } from './purchaseSelectors';
@@ -51,7 +50,7 @@ export function selectProductUsages(
   catalog: Catalog,
   customerId: string,
 ): readonly ProductUsage[] {
-  const purchases = selectLatestPurchases(collections, catalog, resolveCustomerId(collections, customerId));
+  const purchases = selectLatestPurchases(collections, catalog, customerId);
   return buildProductUsages(purchases, selectCustomerSales(collections, customerId));
 }
 
@@ -65,18 +64,18 @@ export function shouldOfferMedianInterval(usage: ProductUsage): boolean {
 
 /**
  * Returns the earliest due date of the customer's products that are not dismissed. It can be in the past.
- * With `today`, products whose status is `older` count only when she has no other.
+ * Products whose status is `older` count only when she has no other.
  */
 export function findNextRepurchaseDate(
   collections: Collections,
   catalog: Catalog,
   customerId: string,
-  today?: CalendarDate,
+  today: CalendarDate,
 ): CalendarDate | null {
-  const purchases = selectLatestPurchases(collections, catalog, resolveCustomerId(collections, customerId))
+  const purchases = selectLatestPurchases(collections, catalog, customerId)
     .filter(isTrackedPurchase)
     .filter((purchase) => !isDismissed(purchase));
-  const currentPurchases = purchases.filter((purchase) => !today || getRepurchaseStatus(purchase, today) !== 'older');
+  const currentPurchases = purchases.filter((purchase) => getRepurchaseStatus(purchase, today) !== 'older');
   return (currentPurchases.length > 0 ? currentPurchases : purchases).map(getDueDate).sort()[0] ?? null;
 }
 

@@ -5,6 +5,7 @@ import type { Customer } from '@freguesia/domain/documents/customer';
 import type { Order } from '@freguesia/domain/documents/order';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
 import { compareText } from '@freguesia/domain/text';
+import { selectRepurchaseStates } from '../repurchase/purchaseSelectors';
 import { listRepurchaseCards, type RepurchaseCard } from '../repurchase/repurchaseCards';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { selectCustomers } from '../selectors/customerSelectors';
@@ -30,6 +31,8 @@ export interface TodayData {
   /** Due today or overdue. The latest due date comes first, so that old debts never hide today's. */
   dueReceivables: readonly Receivable[];
   repurchaseCards: readonly RepurchaseCard[];
+  /** Whether any product has a reminder, due or not. */
+  hasReminders: boolean;
 }
 
 const listBirthdays = memoizeSelector((customers: readonly Customer[], today: CalendarDate): BirthdayEntry[] => {
@@ -63,6 +66,9 @@ export const selectTodayData = memoizeSelector(
       birthdays: listBirthdays(selectCustomers(collections), today),
       dueReceivables: listDueReceivables(salesByCustomer, today),
       repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
+      hasReminders: selectRepurchaseStates(collections, catalog, today).some(
+        (state) => state.purchasesByStatus.size > 0,
+      ),
     };
   },
 );

@@ -24,12 +24,12 @@ export function describeNewOrders(orders: readonly Order[]): string {
   return `${formatList(Array.from(names), 2)} · ${formatMoney(sumBy(orders, (order) => order.totalCents))}`;
 }
 
-/** "Shampoo Alecrim +1 · acabou há 4 dias". */
+/** "Acabou há 4 dias", then "Shampoo Alecrim +1". The date comes first so that a long name never cuts it. */
 export function describeRepurchase({ purchases, closestPurchase }: RepurchaseCard, today: CalendarDate): string {
   const otherCount = purchases.length > 1 ? `\u00a0+${purchases.length - 1}` : '';
   const dueDate = getDueDate(closestPurchase);
-  const verb = dueDate < today ? 'acabou' : 'acaba';
-  return `${getProductName(closestPurchase)}${otherCount} · ${verb} ${formatRelativeDate(dueDate, today)}`;
+  const verb = dueDate < today ? 'Acabou' : 'Acaba';
+  return `${verb} ${formatRelativeDate(dueDate, today)}\n${getProductName(closestPurchase)}${otherCount}`;
 }
 
 export function buildBirthdayMessage(customerName: string): string {

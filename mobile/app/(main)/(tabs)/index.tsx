@@ -5,6 +5,7 @@ import { BirthdayRow } from '../../../components/today/BirthdayRow';
 import { DueRepurchaseRow } from '../../../components/today/DueRepurchaseRow';
 import { NewOrdersRow } from '../../../components/today/NewOrdersRow';
 import { ReceivableRow } from '../../../components/today/ReceivableRow';
+import { RepurchaseListLink } from '../../../components/today/RepurchaseListLink';
 import { SetupChecklist } from '../../../components/today/SetupChecklist';
 import { TodayHeader } from '../../../components/today/TodayHeader';
 import { TodaySection } from '../../../components/today/TodaySection';
@@ -54,6 +55,7 @@ export default function TodayScreen(): ReactElement {
             message="Aniversários, cobranças, reposições e pedidos vão aparecer aqui."
           />
         )}
+        {data.hasReminders && data.repurchaseCards.length === 0 && <RepurchaseListLink />}
         <SetupChecklist />
       </ScrollContent>
     </ScreenLayout>
