@@ -79,6 +79,9 @@ export function createMemoryTransport(
         .slice(0, pageSize);
     },
 
+    // Its listeners resume as soon as the mode allows, so it has no backoff to end.
+    reconnect() {},
+
     listen({ collection, sinceMicros, onDocuments }) {
       const table = database.getTable(accountId, collection);
       const isMatch = (document: RemoteDocument): boolean =>

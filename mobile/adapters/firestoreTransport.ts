@@ -3,8 +3,10 @@ import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
+  disableNetwork,
   doc,
   documentId,
+  enableNetwork,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -76,16 +78,6 @@ function wrapTransaction(transaction: Transaction, accountReference: DocumentRef
   };
 }
 
-function listenToAccount(accountReference: DocumentReference, { onDocuments, onError }: ListenRequest): Unsubscribe {
-  return onSnapshot(accountReference, LISTEN_OPTIONS, {
-    next(snapshot) {
-      if (snapshot.metadata.fromCache) return;
-      onDocuments(snapshot.exists() ? [buildRemoteDocument(ACCOUNT_DOCUMENT_ID, snapshot.data())] : []);
-    },
-    error: onError,
-  });
-}
-
 function listenToQuery(changesQuery: Query, { onDocuments, onError }: ListenRequest): Unsubscribe {
   // A `fromCache` snapshot is incomplete, but the SDK does not repeat its changes, so they wait for a server snapshot.
   const changedDocuments: RemoteDocument[] = [];
@@ -102,6 +94,18 @@ function listenToQuery(changesQuery: Query, { onDocuments, onError }: ListenRequ
 
 export function createFirestoreTransport(firestore: Firestore, accountId: string): SyncTransport {
   const accountReference = doc(firestore, 'accounts', accountId);
+  let isDisconnected = false;
+
+  function listenToAccount({ onDocuments, onError }: ListenRequest): Unsubscribe {
+    return onSnapshot(accountReference, LISTEN_OPTIONS, {
+      next(snapshot) {
+        isDisconnected = snapshot.metadata.fromCache;
+        if (isDisconnected) return;
+        onDocuments(snapshot.exists() ? [buildRemoteDocument(ACCOUNT_DOCUMENT_ID, snapshot.data())] : []);
+      },
+      error: onError,
+    });
+  }
 
   function getCollectionPath(source: PageSource): string {
     if (source.collection === 'networks') return 'networks';
@@ -143,8 +147,13 @@ export function createFirestoreTransport(firestore: Firestore, accountId: string
       return snapshot.docs.map((document) => buildRemoteDocument(document.id, document.data()));
     },
     listen(request) {
-      if (request.collection === 'account') return listenToAccount(accountReference, request);
+      if (request.collection === 'account') return listenToAccount(request);
       return listenToQuery(buildChangesQuery({ collection: request.collection }, request.sinceMicros), request);
+    },
+    reconnect() {
+      // In React Native the SDK gets no connectivity events, and its own backoff lasts up to a minute.
+      // It runs the two calls in order.
+      if (isDisconnected) void Promise.allSettled([disableNetwork(firestore), enableNetwork(firestore)]);
     },
   };
 }

@@ -1,13 +1,16 @@
 import { CodedError } from '@freguesia/domain/codedError';
 import { runWithTimeout } from '../runWithTimeout';
 import type { StopSignal } from './stopSignal';
-import type { SyncTransport } from './syncTransport';
+import type { SyncTransaction, SyncTransport } from './syncTransport';
 
-export const TRANSACTION_TIMEOUT_MS = 30_000;
 const PAGE_TIMEOUT_MS = 90_000;
 
+export interface BoundedTransport extends Pick<SyncTransport, 'fetchPage' | 'listen'> {
+  runTransaction<Result>(update: (transaction: SyncTransaction) => Promise<Result>, timeoutMs: number): Promise<Result>;
+}
+
 /** Returns `transport` with requests that reject after a timeout, or as soon as the sync stops. */
-export function createBoundedTransport(transport: SyncTransport, stopSignal: StopSignal): SyncTransport {
+export function createBoundedTransport(transport: SyncTransport, stopSignal: StopSignal): BoundedTransport {
   const pendingRejecters = new Set<(error: Error) => void>();
   const createAbandonedError = (): Error => new CodedError('unreachable', 'The request was abandoned');
   stopSignal.onStop(() => pendingRejecters.forEach((reject) => reject(createAbandonedError())));
@@ -24,7 +27,7 @@ export function createBoundedTransport(transport: SyncTransport, stopSignal: Sto
   }
 
   return {
-    async runTransaction(update) {
+    async runTransaction(update, timeoutMs) {
       let isAbandoned = false;
       const updateUnlessAbandoned: typeof update = async (transaction) => {
         const result = await update(transaction);
@@ -33,7 +36,7 @@ export function createBoundedTransport(transport: SyncTransport, stopSignal: Sto
         return result;
       };
       try {
-        return await sendRequest(() => transport.runTransaction(updateUnlessAbandoned), TRANSACTION_TIMEOUT_MS);
+        return await sendRequest(() => transport.runTransaction(updateUnlessAbandoned), timeoutMs);
       } finally {
         isAbandoned = true;
       }

@@ -121,6 +121,7 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
   }
 
   function syncNow(): void {
+    options.transport.reconnect();
     [loadTask, saveTask, pushTask, ...pullTasks].forEach((task) => task.skipDelay());
   }
 

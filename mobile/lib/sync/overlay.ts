@@ -1,3 +1,4 @@
+import { getErrorCode } from '@freguesia/domain/codedError';
 import type { CollectionName, Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Write } from '@freguesia/domain/writes/write';
 import { COLLECTION_NAMES, mapCollectionNames, type DocumentCache } from './documentCache';
@@ -46,12 +47,17 @@ export function createOverlay(cache: DocumentCache, applyWrite: ApplyWrite): Ove
   function applyWrites(
     writes: readonly Write[],
     getDocument: (write: Write) => StoredDocument | undefined,
+    { skipsMissingDocuments = false } = {},
   ): Map<string, WriteResult> {
     const results = new Map<string, WriteResult>();
     for (const write of writes) {
       const path = buildKeyPath(write);
-      const document = applyMemoizedWrite(results.get(path)?.document ?? getDocument(write), write);
-      results.set(path, { collection: write.collection, document });
+      try {
+        const document = applyMemoizedWrite(results.get(path)?.document ?? getDocument(write), write);
+        results.set(path, { collection: write.collection, document });
+      } catch (error) {
+        if (!skipsMissingDocuments || getErrorCode(error) !== 'documentMissing') throw error;
+      }
     }
     return results;
   }
@@ -65,10 +71,11 @@ export function createOverlay(cache: DocumentCache, applyWrite: ApplyWrite): Ove
     const getLastCachedIndex = ({ collection, documentId }: Write): number =>
       queueIndexes.get(cache.collections[collection].getEntry(documentId)?.lastMutationId) ?? -1;
 
-    mutations.forEach(({ writes }, queueIndex) => {
+    mutations.forEach(({ writes, failure }, queueIndex) => {
       const uncachedWrites = writes.filter((write) => getLastCachedIndex(write) < queueIndex);
       try {
-        const results = applyWrites(uncachedWrites, getDocument);
+        // A restart loses a pulled document that was not saved yet. The mutation's other writes must still show.
+        const results = applyWrites(uncachedWrites, getDocument, { skipsMissingDocuments: !failure });
         results.forEach(({ collection, document }) => writtenMaps[collection].set(document.id, document));
       } catch {
         // The mutation no longer fits, so none of its writes show. Its push reports the reason.

@@ -4,12 +4,15 @@ import { ACCOUNT_DOCUMENT_ID, type DocumentFields } from '@freguesia/domain/docu
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import type { Write } from '@freguesia/domain/writes/write';
 import { buildKeyPath } from './mutationDependencies';
-import type { ApplyWrite } from './syncContext';
+import type { SyncContext } from './syncContext';
 import type { MutationFailure, QueuedMutation } from './syncState';
-import type { DocumentKey, RemoteDocument, SyncTransaction, SyncTransport } from './syncTransport';
+import type { DocumentKey, RemoteDocument, SyncTransaction } from './syncTransport';
 
 /** firestore.rules has the same limit. */
 const MAX_RECENT_MUTATION_IDS = 20;
+const BASE_TIMEOUT_MS = 20_000;
+/** A transaction reads each document in a request of its own. */
+const TIMEOUT_PER_WRITE_MS = 1000;
 
 type Mutation = Pick<QueuedMutation, 'id' | 'writes'>;
 
@@ -33,15 +36,18 @@ function readTargets(transaction: SyncTransaction, mutation: Mutation): Promise<
 }
 
 function buildNextDocument(
+  { cache, applyWrite }: SyncContext,
   { key, writes, document }: TargetDocument,
   mutationId: string,
-  applyWrite: ApplyWrite,
 ): RemoteDocument {
   const currentFields = document?.fields as DocumentFields;
+  // The new id replaces this phone's previous one, so a busy phone does not evict the id that another one needs.
+  const previousId = cache.collections[key.collection].getEntry(key.documentId)?.lastMutationId;
+  const otherIds = document?.recentMutationIds.filter((id) => id !== previousId) ?? [];
   return {
     id: key.documentId,
     fields: writes.reduce((fields, write) => applyWrite(fields, write), currentFields),
-    recentMutationIds: [...(document?.recentMutationIds ?? []), mutationId].slice(-MAX_RECENT_MUTATION_IDS),
+    recentMutationIds: [...otherIds, mutationId].slice(-MAX_RECENT_MUTATION_IDS),
     // A commit does not report its time. This lower bound sorts after the version read, and before any later one.
     updatedAtMicros: (document?.updatedAtMicros ?? 0) + 1,
   };
@@ -49,9 +55,9 @@ function buildNextDocument(
 
 /** Applies `mutation` unless the server already has, and returns its documents with their result. */
 async function applyOnce(
+  context: SyncContext,
   transaction: SyncTransaction,
   mutation: Mutation,
-  applyWrite: ApplyWrite,
 ): Promise<TargetDocument[]> {
   const [isApplied, targets] = await Promise.all([
     transaction.isMutationApplied(mutation.id),
@@ -61,7 +67,7 @@ async function applyOnce(
 
   transaction.markMutationApplied(mutation.id);
   return targets.map((target) => {
-    const document = buildNextDocument(target, mutation.id, applyWrite);
+    const document = buildNextDocument(context, target, mutation.id);
     // A repeated deletion succeeds, and leaves the tombstone as it is.
     if (target.document && isTombstone(target.document.fields)) return target;
     transaction.writeDocument(target.key, document);
@@ -81,17 +87,16 @@ async function verifyRefusal(transaction: SyncTransaction, mutationId: string): 
 }
 
 /** Sends `mutation`, which takes effect once however often it is sent. Rejects when it must be sent again later. */
-export async function pushMutation(
-  transport: SyncTransport,
-  mutation: Mutation,
-  applyWrite: ApplyWrite,
-): Promise<PushOutcome> {
+export async function pushMutation(context: SyncContext, mutation: Mutation): Promise<PushOutcome> {
+  const { runTransaction } = context.transport;
+  const timeoutMs = BASE_TIMEOUT_MS + mutation.writes.length * TIMEOUT_PER_WRITE_MS;
+
   async function attemptPush(): Promise<PushOutcome> {
     try {
-      return { results: await transport.runTransaction((transaction) => applyOnce(transaction, mutation, applyWrite)) };
+      return { results: await runTransaction((transaction) => applyOnce(context, transaction, mutation), timeoutMs) };
     } catch (error) {
       if (!(error instanceof CodedError) || error.errorCode === 'unreachable') throw error;
-      await transport.runTransaction((transaction) => verifyRefusal(transaction, mutation.id));
+      await runTransaction((transaction) => verifyRefusal(transaction, mutation.id), BASE_TIMEOUT_MS);
       return { failure: { errorCode: error.errorCode, details: error.details } };
     }
   }

@@ -6,14 +6,14 @@ import type { SyncContext } from './syncContext';
 
 /** Returns the task that sends the queue, one mutation at a time and in order. */
 export function createPushTask(context: SyncContext): RetryingTask {
-  const { queue, transport, applyWrite, stopSignal } = context;
+  const { queue, stopSignal } = context;
   const task = createRetryingTask({ run: pushNextMutation, stopSignal });
 
   async function pushNextMutation(): Promise<void> {
     const mutation = findSendableMutation(queue.listMutations());
     if (!mutation) return;
 
-    const outcome = await pushMutation(transport, mutation, applyWrite);
+    const outcome = await pushMutation(context, mutation);
     if ('failure' in outcome) {
       await queue.markFailed(mutation.id, outcome.failure);
     } else {

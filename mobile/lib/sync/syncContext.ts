@@ -1,10 +1,10 @@
 import type { CollectionName, DocumentFields } from '@freguesia/domain/documents/collections';
 import type { Write } from '@freguesia/domain/writes/write';
+import type { BoundedTransport } from './boundedTransport';
 import type { DocumentCache } from './documentCache';
 import type { MutationQueue } from './mutationQueue';
 import type { CacheEntry } from './shardedCollection';
 import type { StopSignal } from './stopSignal';
-import type { SyncTransport } from './syncTransport';
 
 /** Returns the document's fields after `write`, or throws a `CodedError` when it does not fit. Must be pure. */
 export type ApplyWrite = (currentDocument: DocumentFields | undefined, write: Write) => DocumentFields;
@@ -13,7 +13,7 @@ export type ApplyWrite = (currentDocument: DocumentFields | undefined, write: Wr
 export interface SyncContext {
   cache: DocumentCache;
   queue: MutationQueue;
-  transport: SyncTransport;
+  transport: BoundedTransport;
   applyWrite: ApplyWrite;
   stopSignal: StopSignal;
   /** Puts `entries` in the cache. They show and are saved on the next `commitChanges`. */

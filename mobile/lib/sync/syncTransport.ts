@@ -8,7 +8,7 @@ export type DocumentKey = Pick<Write, 'collection' | 'documentId'>;
 export interface DocumentContent {
   /** Not yet checked against the collection's schema. */
   fields: object;
-  /** The latest mutations that wrote the document, oldest first. */
+  /** Each phone's latest mutation that wrote the document, oldest first. */
   recentMutationIds: readonly string[];
 }
 
@@ -60,4 +60,6 @@ export interface SyncTransport {
   /** Returns documents ordered by `updatedAtMicros`, then by id. */
   fetchPage(request: PageRequest): Promise<RemoteDocument[]>;
   listen(request: ListenRequest): Unsubscribe;
+  /** Ends the transport's own backoff, if its connection is lost. */
+  reconnect(): void;
 }
