@@ -44,3 +44,9 @@ export type RepurchasePreference = WithId<RepurchasePreferenceFields>;
 export function buildRepurchasePreferenceId(customerId: string, productRef: string): string {
   return `${customerId}_${productRef}`;
 }
+
+export function buildNewCustomer(
+  fields: Pick<CustomerFields, 'name' | 'createdAt'> & Partial<CustomerFields>,
+): CustomerFields {
+  return { phone: null, birthDay: null, birthMonth: null, birthYear: null, notes: null, ...fields };
+}

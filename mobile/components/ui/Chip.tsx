@@ -60,7 +60,7 @@ export interface OptionGroupProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): unknown;
+  onChange(value: NoInfer<Value>): unknown;
 }
 
 /** A single choice. It wraps, unless it is inside a `ChipScroller`. */

@@ -15,6 +15,7 @@ import {
   type CurrentSheet,
   type SheetStack,
 } from '../../lib/overlays/sheetContext';
+import { useShowToast } from '../../lib/overlays/toastContext';
 import { SHEET_ANIMATION_MS } from './SheetFrame';
 
 interface SheetEntry {
@@ -27,12 +28,15 @@ interface SheetEntry {
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const nextId = useRef(0);
+  const showToast = useShowToast();
   const topEntry = entries.filter((entry) => !entry.isClosing).pop();
 
   const sheetStack = useMemo<SheetStack>(
     () => ({
       openSheet(element) {
         Keyboard.dismiss();
+        // An earlier toast would cover the sheet's buttons.
+        showToast(null);
         const newEntry = { id: nextId.current++, element, isClosing: false };
         // A double tap asks for the same sheet twice.
         const isDuplicate = (entry: SheetEntry): boolean => !entry.isClosing && entry.element.type === element.type;
@@ -40,7 +44,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       },
       closeAllSheets: () => setEntries((current) => current.map((entry) => ({ ...entry, isClosing: true }))),
     }),
-    [],
+    [showToast],
   );
 
   return (

@@ -29,6 +29,16 @@ export function createTextField(maxLength: number, emptyMessage = 'Preencha este
     .max(maxLength, `Use até ${formatInteger(maxLength)} letras.`);
 }
 
+export function createIntegerField(minimum: number, maximum: number): FieldSchema<number> {
+  const message = `Digite um número de ${minimum} a ${maximum}.`;
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number().min(minimum, message).max(maximum, message));
+}
+
 /** Returns a field that gives null when blank, and otherwise follows `field`. */
 export function makeFieldOptional<Value>(field: FieldSchema<Value>): FieldSchema<Value | null> {
   return z

@@ -7,7 +7,8 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-type ShowToast = (toast: Toast) => void;
+/** Replaces the current toast. Null hides it. */
+type ShowToast = (toast: Toast | null) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

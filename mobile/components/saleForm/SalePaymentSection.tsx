@@ -1,0 +1,94 @@
+import { formatMoney } from '@freguesia/domain/money';
+import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { METHOD_LABELS } from '../../lib/ledger/saleLabels';
+import { useSheets } from '../../lib/overlays/sheetContext';
+import { SALE_METHOD_OPTIONS } from '../../lib/saleForm/methodOptions';
+import { previewInstalments } from '../../lib/saleForm/previewInstalments';
+import { calculateDraftTotalCents, getInstalmentPlan } from '../../lib/saleForm/saleDraft';
+import type { SaleForm } from '../../lib/saleForm/useSaleForm';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { ChipGroup } from '../ui/Chip';
+import { FieldError } from '../ui/FieldFrame';
+import { IconCircle } from '../ui/IconCircle';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { DownPaymentSheet } from './DownPaymentSheet';
+import { InstalmentPlanFields } from './InstalmentPlanFields';
+
+export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
+  const { draft, editedSale, errors, changeDraft } = form;
+  const instalments = previewInstalments(draft, editedSale);
+  const paidCents = editedSale ? calculatePaidCents(editedSale) : 0;
+  const isCredit = draft.method === 'credit';
+
+  return (
+    <Section title="Pagamento">
+      <ChipGroup
+        label="Forma de pagamento"
+        options={SALE_METHOD_OPTIONS}
+        value={draft.method}
+        onChange={(method) => changeDraft({ method })}
+      />
+      {paidCents > 0 && (
+        <Notice
+          tone="accent"
+          icon="check-circle"
+          message={`O que ela já pagou, ${formatMoney(paidCents)}, continua valendo.`}
+        />
+      )}
+      {!editedSale && !isCredit && (
+        <RowGroup>
+          <SwitchRow
+            title="Já recebi"
+            subtitle={draft.isReceived ? 'A venda entra como paga' : 'Fica em aberto para cobrar depois'}
+            value={draft.isReceived}
+            onChange={(isReceived) => changeDraft({ isReceived })}
+          />
+        </RowGroup>
+      )}
+      {instalments.length > 0 && (
+        <InstalmentPlanFields plan={getInstalmentPlan(draft)} instalments={instalments} onChange={changeDraft} />
+      )}
+      {!editedSale && isCredit && <DownPaymentControl form={form} />}
+      {errors.payment ? <FieldError message={errors.payment} /> : null}
+    </Section>
+  );
+}
+
+function DownPaymentControl({ form: { draft, changeDraft } }: { form: SaleForm }): ReactElement | null {
+  const { openSheet } = useSheets();
+  const totalCents = calculateDraftTotalCents(draft);
+
+  function editDownPayment(): void {
+    openSheet(
+      <DownPaymentSheet
+        totalCents={totalCents}
+        downPayment={draft.downPayment}
+        onSubmit={(downPayment) => changeDraft({ downPayment })}
+      />,
+    );
+  }
+
+  if (!draft.downPayment) {
+    return totalCents > 0 ? (
+      <Button variant="link" icon="plus" label="Recebi uma entrada" onPress={editDownPayment} style={styles.link} />
+    ) : null;
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        title={`Entrada de ${formatMoney(draft.downPayment.amountCents)}`}
+        subtitle={METHOD_LABELS[draft.downPayment.method]}
+        leading={<IconCircle icon="arrow-down-left" tone="accent" />}
+        onPress={editDownPayment}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginLeft: 14 } });

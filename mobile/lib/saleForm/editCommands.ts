@@ -1,0 +1,34 @@
+import type { Payment, Sale } from '@freguesia/domain/documents/sale';
+import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import { buildEditDraft } from './initialDrafts';
+import { calculateDraftTotalCents, getInstalmentPlan, type SaleDraft } from './saleDraft';
+
+/** Carries only what differs from `sale`, so that it keeps another phone's changes to the other fields. */
+export function buildEditCommand(draft: SaleDraft, sale: Sale, customerId = sale.customerId): SaleCommand {
+  const { date, method, lines, discountCents } = draft;
+  const savedDraft = buildEditDraft(sale);
+  const areAmountsChanged = lines !== sale.lines || discountCents !== sale.discountCents;
+  return {
+    name: 'editSale',
+    fields: {
+      ...(customerId !== sale.customerId && { customerId }),
+      ...(date !== sale.date && { date }),
+      ...(method !== sale.method && { method }),
+      ...(areAmountsChanged && { lines, discountCents, totalCents: calculateDraftTotalCents(draft) }),
+    },
+    plan: getInstalmentPlan(draft),
+    isPlanChanged:
+      draft.instalmentCount !== savedDraft.instalmentCount || draft.firstDueDate !== savedDraft.firstDueDate,
+  };
+}
+
+/** The payment taken with the sale follows a correction of the sale's date or method. */
+export function buildPaymentCorrections({ date, method }: SaleDraft, sale: Sale): SaleCommand[] {
+  const payment = sale.payments[0];
+  if (payment?.paidDate !== sale.date) return [];
+
+  const fields: Partial<Pick<Payment, 'paidDate' | 'method'>> = {};
+  if (date !== sale.date) fields.paidDate = date;
+  if (method !== sale.method && method !== 'credit' && payment.method === sale.method) fields.method = method;
+  return Object.keys(fields).length > 0 ? [{ name: 'editPayment', paymentId: payment.paymentId, fields }] : [];
+}

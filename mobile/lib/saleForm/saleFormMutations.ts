@@ -1,0 +1,83 @@
+import { buildNewCustomer } from '@freguesia/domain/documents/customer';
+import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Sale } from '@freguesia/domain/documents/sale';
+import { formatMoney } from '@freguesia/domain/money';
+import { buildSale } from '@freguesia/domain/sales/buildSale';
+import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import type { Write } from '@freguesia/domain/writes/write';
+import { findCustomer, findCustomerByPhone, getCustomerName } from '../selectors/customerSelectors';
+import type { Services } from '../services';
+import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
+import { buildEditCommand, buildPaymentCorrections } from './editCommands';
+import { getInitialPayment, getInstalmentPlan, type SaleDraft } from './saleDraft';
+
+export interface SaveContext extends Pick<Services, 'clock' | 'createId'> {
+  collections: Collections;
+}
+
+/** Matches a new customer by phone, and otherwise returns the write that creates her. */
+function resolveCustomer(
+  { customer }: SaleDraft,
+  { collections, clock, createId }: SaveContext,
+): { id: string; name: string; writes: Write[] } {
+  if (!customer) throw new Error('draft.customer must be set before saving');
+  if ('id' in customer)
+    return { id: customer.id, name: getCustomerName(findCustomer(collections, customer.id)), writes: [] };
+
+  const matchedCustomer = customer.phone ? findCustomerByPhone(collections, customer.phone) : null;
+  if (matchedCustomer) return { id: matchedCustomer.id, name: matchedCustomer.name, writes: [] };
+
+  const id = createId();
+  const fields = buildNewCustomer({ ...customer, createdAt: clock.now() });
+  return { id, name: customer.name, writes: [{ type: 'create', collection: 'customers', documentId: id, fields }] };
+}
+
+/** With `orderId`, which `saleId` must equal, the same mutation marks the order as converted. */
+export function buildCreateSaleMutation(
+  draft: SaleDraft,
+  { saleId, orderId }: { saleId: string; orderId: string | null },
+  context: SaveContext,
+): MutationDraft {
+  const customer = resolveCustomer(draft, context);
+  const payment = getInitialPayment(draft);
+  const sale = buildSale({
+    customerId: customer.id,
+    date: draft.date,
+    method: draft.method,
+    lines: draft.lines,
+    discountCents: draft.discountCents,
+    orderId,
+    createdAt: context.clock.now(),
+    initialPayment: payment && { ...payment, paymentId: context.createId() },
+    plan: getInstalmentPlan(draft),
+  });
+  const orderWrites: Write[] = orderId
+    ? [{ type: 'resolveOrder', collection: 'orders', documentId: orderId, status: 'converted' }]
+    : [];
+
+  return {
+    description: `Venda de ${formatMoney(sale.totalCents)} para ${customer.name}`,
+    writes: [
+      ...orderWrites,
+      ...customer.writes,
+      { type: 'create', collection: 'sales', documentId: saleId, fields: sale },
+    ],
+    dependencyPaths: [buildDocumentPath('customers', customer.id)],
+  };
+}
+
+export function buildEditSaleMutation(draft: SaleDraft, sale: Sale, context: SaveContext): MutationDraft {
+  const customer = resolveCustomer(draft, context);
+  const toWrite = (command: SaleCommand): Write => ({
+    type: 'saleCommand',
+    collection: 'sales',
+    documentId: sale.id,
+    command,
+  });
+  const commands = [buildEditCommand(draft, sale, customer.id), ...buildPaymentCorrections(draft, sale)];
+  return {
+    description: `Correção da venda para ${customer.name}`,
+    writes: [...customer.writes, ...commands.map(toWrite)],
+    dependencyPaths: [buildDocumentPath('customers', customer.id)],
+  };
+}
