@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
+import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 import { formatCount } from '@freguesia/domain/text';
 import type { CartLine } from './cart';
 import type { ApiFailure, CartChange } from './storeApi';
@@ -36,6 +37,12 @@ export function describeCartChanges(lines: readonly CartLine[], changes: readonl
     const verb = change.currentPriceCents > unitPriceCents ? 'subiu' : 'baixou';
     return `${name} ${verb} de ${formatMoney(unitPriceCents)} para ${formatMoney(change.currentPriceCents)}.`;
   });
+}
+
+/** Returns `lines` and their total as the body of a WhatsApp message. */
+export function formatOrderLines(lines: readonly CartLine[]): string {
+  const lineTexts = lines.map((line) => `${line.quantity} × ${line.name}`);
+  return [...lineTexts, `Total: ${formatMoney(calculateSubtotalCents(lines))}`].join('\n');
 }
 
 function formatWait(seconds: number): string {

@@ -1,9 +1,9 @@
 import { applyCartChanges, type CartLine } from '../cart';
-import { describeCartChanges, describeOrderFailure, type OrderFailure } from '../orderMessages';
+import { describeCartChanges, describeOrderFailure, formatOrderLines, type OrderFailure } from '../orderMessages';
 import type { CartChange, OrderReceipt } from '../storeApi';
 import { buildOrderPath } from '../storePaths';
 import { bindBackLink } from './backLink';
-import { saveCart } from './cartStore';
+import { saveCart, subscribeToCart } from './cartStore';
 import { bindCart } from './cartView';
 import { bindCheckoutFields, validateCheckoutFields } from './checkoutForm';
 import { getElement } from './dom';
@@ -70,7 +70,18 @@ function showFailure(failure: OrderFailure): void {
   submitButton.focus();
 }
 
+/** Appends the cart to the link's message, which is its last query parameter. */
+function bindWhatsappFallback(): void {
+  const link = whatsappFallback.querySelector('a');
+  if (!link) return;
+  const greetingUrl = link.href;
+  subscribeToCart((lines) => {
+    link.href = greetingUrl + encodeURIComponent(`\n${formatOrderLines(lines)}`);
+  });
+}
+
 bindCart();
+bindWhatsappFallback();
 bindCheckoutFields();
 bindBackLink();
 getElement('#checkout-form').addEventListener('submit', submitOrder);

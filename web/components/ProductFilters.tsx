@@ -28,7 +28,7 @@ export function ProductFilters({ site, profile, results }: StoreProps & { result
         {[null, ...categories].map((category) => (
           <a
             key={category}
-            href={buildQueryPath(site.basePath, profile.storeSlug, { ...query, category, pageNumber: 1 })}
+            href={buildQueryPath(site.basePath, profile.storeSlug, { searchText: '', category, pageNumber: 1 })}
             aria-current={category === query.category ? 'true' : undefined}
           >
             {category ?? 'Tudo'}

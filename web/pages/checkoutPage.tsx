@@ -40,7 +40,7 @@ export function renderCheckoutPage({ site, profile }: StoreProps): string {
               <div id="submit-bar" className="submit-bar">
                 <p id="submit-error" className="notice danger" role="alert" />
                 <div id="whatsapp-fallback" hidden>
-                  <WhatsappButton profile={profile} label="Pedir pelo WhatsApp" message="Quero fazer um pedido." />
+                  <WhatsappButton profile={profile} label="Pedir pelo WhatsApp" message="Quero fazer este pedido:" />
                 </div>
                 <CartTotal />
                 <button id="submit-button" className="button">

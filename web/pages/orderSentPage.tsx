@@ -7,6 +7,7 @@ import { EmptyState } from '../components/EmptyState';
 import { Photo } from '../components/Photo';
 import type { StoreProps } from '../components/storeProps';
 import { WhatsappButton } from '../components/WhatsappButton';
+import { formatOrderLines } from '../orderMessages';
 import { formatStoreTitle, getResellerName } from '../resellerName';
 import { renderDocument } from './renderDocument';
 
@@ -53,7 +54,7 @@ export function renderOrderSentPage({ site, profile, order }: StoreProps & { ord
         <WhatsappButton
           profile={profile}
           label={`Avisar ${resellerName} no WhatsApp`}
-          message={formatOrderMessage(order)}
+          message={`Enviei o pedido ${order.confirmationNumber} pela sua loja:\n${formatOrderLines(order.lines)}`}
           isPrimary
         />
         <a className="button secondary" href={buildStoreUrl(site.basePath, profile.storeSlug)}>
@@ -62,12 +63,4 @@ export function renderOrderSentPage({ site, profile, order }: StoreProps & { ord
       </main>
     </div>,
   );
-}
-
-function formatOrderMessage(order: OrderSummary): string {
-  return [
-    `Enviei o pedido ${order.confirmationNumber} pela sua loja:`,
-    ...order.lines.map((line) => `${line.quantity} × ${line.name}`),
-    `Total: ${formatMoney(order.totalCents)}`,
-  ].join('\n');
 }

@@ -24,6 +24,7 @@
 .line-name {
   font-weight: 600;
   line-height: 1.25;
+  text-wrap: pretty;
 }
 
 .line-detail {
@@ -85,7 +86,7 @@
 @media (max-width: 359px) {
   .cart-bar .button {
     padding: 4px 16px;
-    font-size: 0.875rem;
+    font-size: min(0.875rem, 5vw);
   }
 
   .line {

@@ -34,6 +34,10 @@
   appearance: none;
 }
 
+.search input::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
 .chips {
   position: relative;
   display: flex;
@@ -181,7 +185,7 @@
   }
 
   .search {
-    flex: 1 0 200px;
+    flex: 1 0 170px;
   }
 
   .chips {

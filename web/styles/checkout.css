@@ -5,11 +5,19 @@
 /* Each level fills the page's height, so that the submit bar rests at the bottom under a short cart. */
 .checkout main,
 .checkout form,
-.checkout fieldset,
 .checkout-details {
   display: flex;
   flex: 1 0 auto;
   flex-direction: column;
+}
+
+.checkout fieldset {
+  display: contents;
+}
+
+.checkout .empty-cart {
+  margin: auto 0;
+  padding-bottom: 20vh;
 }
 
 .checkout h1 {
@@ -141,7 +149,7 @@
     padding-bottom: 32px;
   }
 
-  .checkout fieldset {
+  .checkout form {
     display: grid;
     grid-template-columns: 1fr 400px;
     align-items: start;

@@ -91,6 +91,7 @@
   margin: auto;
   padding: 32px 0 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .state > p {

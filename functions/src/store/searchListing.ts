@@ -17,16 +17,15 @@ export function parseProductQuery(parameters: URLSearchParams): ProductQuery {
   };
 }
 
-/** An old link still shows products: a category without matches is ignored, and the page number is clamped. */
+/** An old link still shows products: an unknown category is ignored, and the page number is clamped. */
 export function searchListing(listing: Listing, query: ProductQuery): ProductResults {
   const terms = splitSearchTerms(query.searchText);
-  const textMatches = listing.entries.filter((entry) => matchesSearchTerms(entry.searchText, terms));
-  const matchedCategories = new Set(textMatches.map((entry) => entry.product.category));
-  const categories = listing.categories.filter((category) => matchedCategories.has(category));
-
+  const { categories } = listing;
   const categoryKey = getCategoryKey(query.category ?? '');
   const category = categories.find((candidate) => getCategoryKey(candidate) === categoryKey) ?? null;
-  const matches = category ? textMatches.filter((entry) => entry.product.category === category) : textMatches;
+  const matches = listing.entries.filter(
+    ({ product, searchText }) => (!category || product.category === category) && matchesSearchTerms(searchText, terms),
+  );
 
   const pageCount = Math.max(1, Math.ceil(matches.length / PAGE_SIZE));
   const pageNumber = Math.min(Math.max(query.pageNumber, 1), pageCount);
