@@ -6,6 +6,9 @@ import { FAVICON_FILE_NAME, FONT_FILES, type ScriptName } from '../assetFiles';
 import type { Site } from '../site';
 import { buildAssetPath } from '../storePaths';
 
+/** Holds the first paint until the page is parsed and its script has run, so that nothing moves afterwards. */
+const RENDER_BLOCKING_LINK = { rel: 'expect', href: '#page-end', blocking: 'render' };
+
 /** What WhatsApp and Instagram show for a link. */
 interface LinkPreview {
   url: string;
@@ -35,18 +38,11 @@ export function renderDocument({ site, title, preview, script }: DocumentOptions
         <title>{title}</title>
         {preview ? <PreviewTags preview={preview} /> : <meta name="robots" content="noindex" />}
         <link rel="icon" type="image/svg+xml" href={buildAssetPath(site.basePath, FAVICON_FILE_NAME)} />
-        {FONT_FILES.map(({ fileName }) => (
-          <link
-            key={fileName}
-            rel="preload"
-            as="font"
-            crossOrigin="anonymous"
-            href={buildAssetPath(site.basePath, fileName)}
-          />
-        ))}
+        <link {...RENDER_BLOCKING_LINK} />
         <style dangerouslySetInnerHTML={{ __html: site.stylesheet }} />
       </head>
       <body data-base-path={site.basePath} data-store-slug={script?.storeSlug}>
+        <FontPreloads site={site} />
         {script && (
           <noscript>
             <p className="notice">Para fazer um pedido, ative o JavaScript no seu navegador.</p>
@@ -59,10 +55,23 @@ export function renderDocument({ site, title, preview, script }: DocumentOptions
             <script dangerouslySetInnerHTML={{ __html: site.scripts[script.name] }} />
           </>
         )}
+        <div id="page-end" />
       </body>
     </html>,
   );
   return `<!doctype html>${html}`;
+}
+
+/** These belong in the body: in the head, Chrome would delay the first paint for them. */
+function FontPreloads({ site }: { site: Site }): VNode {
+  const fontPaths = FONT_FILES.map(({ fileName }) => buildAssetPath(site.basePath, fileName));
+  return (
+    <>
+      {fontPaths.map((fontPath) => (
+        <link key={fontPath} rel="preload" as="font" crossOrigin="anonymous" href={fontPath} />
+      ))}
+    </>
+  );
 }
 
 function PreviewTags({ preview }: { preview: LinkPreview }): VNode {

@@ -17,8 +17,8 @@
   --avatar: #245468;
   --avatar-soft: #dceaf0;
   --shadow: 0 4px 14px #3d111629;
-  --sans: 'Hanken Grotesk', Roboto, Arial, sans-serif;
-  --serif: Newsreader, Georgia, serif;
+  --sans: 'Hanken Grotesk', -apple-system, Roboto, Arial, sans-serif;
+  --serif: Newsreader, Georgia, 'Times New Roman', serif;
   --pill: 999px;
   --gutter: 16px;
 

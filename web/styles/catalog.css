@@ -166,6 +166,15 @@
   padding: 0 15px;
 }
 
+/* A phone lays out only the first screen's tiles before its first paint. */
+@media (max-width: 599px) {
+  .tile:nth-child(n + 7) {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 270px;
+    overflow-clip-margin: 8px;
+  }
+}
+
 @media (min-width: 600px) {
   .grid {
     grid-template-columns: repeat(auto-fill, minmax(168px, 1fr));
