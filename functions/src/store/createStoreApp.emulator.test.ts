@@ -86,6 +86,16 @@ test('products added in the app show on the next load', async () => {
   assert.match(await store.loadPage(), /Hidratante Castanha.*Vela de Baunilha/s);
 });
 
+test('an item written long ago stays in the store after a change to another item', async () => {
+  const store = await seedStore();
+  await firestore.doc(`accounts/${store.accountId}/storeItems/candle`).update({ updatedAt: Timestamp.fromMillis(0) });
+  await store.loadPage();
+
+  await saveStoreItem(store.accountId, `${store.networkId}_lotion`, { inStore: false });
+
+  assert.match(await store.loadPage(), /Vela de Baunilha/);
+});
+
 test('an own product deleted in the app is gone on the next load', async () => {
   const store = await seedStore();
   assert.match(await store.loadPage(), /Vela/);

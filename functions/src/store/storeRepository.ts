@@ -7,6 +7,8 @@ import type { RateLimit, RateLimitResult } from '../shared/rateLimit';
 /** At least the documents that one store's listing needs. `buildListing` decides which products are visible. */
 export interface StoreCatalog {
   storeItems: StoreItem[];
+  /** The database's time of that read, in epoch milliseconds, from which a later read can continue. */
+  storeItemsReadAt?: number;
   ownProducts: (OwnProduct | Tombstone)[];
   networkLinks: NetworkLink[];
   networks: Network[];
