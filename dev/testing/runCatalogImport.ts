@@ -23,6 +23,7 @@ export async function runCatalogImport(
 
   const command = promisify(execFile)(process.execPath, ['--import', 'tsx', COMMAND_PATH, ...commandArguments], {
     env: {
+      ...process.env,
       CURATOR_EMAIL: email,
       FIREBASE_API_KEY: 'demo-key',
       FUNCTIONS_BASE_URL: buildDevFunctionUrl(LOOPBACK_HOST, ''),
