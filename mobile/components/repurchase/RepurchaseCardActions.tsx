@@ -51,7 +51,6 @@ export function RepurchaseCardActions({ card }: { card: RepurchaseCard }): React
       />
       {/* On a narrow screen these two wrap together. */}
       <ButtonRow>
-        {' '}
         {sellButton}
         <Button
           variant="secondary"
