@@ -38,12 +38,17 @@ function getDemoOptions(): DemoOptions {
   return { now: Date.now(), photoBaseUrl: server.photoBaseUrl };
 }
 
-async function captureStore(page: Page, name: string, { isScrolledToEnd = false } = {}): Promise<void> {
+async function captureStore(
+  page: Page,
+  name: string,
+  { isScrolledToEnd = false, isReloaded = false } = {},
+): Promise<void> {
   await page.mouse.move(0, 0);
   // `waitForStablePage` waits for every image, and a lazy one far down the page never loads.
   await page.locator('img').evaluateAll((images) => images.forEach((image) => image.removeAttribute('loading')));
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    if (isReloaded) await page.reload();
     await page.evaluate((isAtEnd) => window.scrollTo(0, isAtEnd ? document.body.scrollHeight : 0), isScrolledToEnd);
     await waitForStablePage(page);
     await page.screenshot({
@@ -77,7 +82,7 @@ test('store: pagination', async ({ page }) => {
   await captureStore(page, 'pagination', { isScrolledToEnd: true });
   await page.getByRole('link', { name: 'Perfumaria', exact: true }).click();
   await page.waitForURL(/categoria/);
-  await captureStore(page, 'category');
+  await captureStore(page, 'category', { isReloaded: true });
 });
 
 test('store: ordering', async ({ page }) => {

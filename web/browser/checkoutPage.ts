@@ -45,9 +45,10 @@ function showSending(): void {
   submitButton.textContent = 'Enviando…';
 }
 
-function completeOrder({ orderId }: OrderReceipt, orderedLines: CartLine[]): void {
+function completeOrder({ orderId, confirmationNumber }: OrderReceipt, orderedLines: CartLine[]): void {
   const checkoutValues = { ...readShopperState().checkoutValues, note: '' };
   updateShopperState({ lines: [], lastOrderLines: orderedLines, pendingOrder: null, checkoutValues });
+  submitButton.textContent = `Pedido ${confirmationNumber} enviado!`;
   location.replace(buildOrderPath(basePath, storeSlug, orderId));
 }
 
@@ -85,3 +86,7 @@ bindWhatsappFallback();
 bindCheckoutFields();
 bindBackLink();
 getElement('#checkout-form').addEventListener('submit', submitOrder);
+getElement('#confirm-button').addEventListener('click', (event) => {
+  // The second tap of a double tap on "Enviar pedido" must not confirm changes that the shopper has not read.
+  if (event.detail > 1) event.preventDefault();
+});

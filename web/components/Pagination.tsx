@@ -22,7 +22,7 @@ export function Pagination({ site, profile, results }: StoreProps & { results: P
           <Icon name="back" />
         </a>
       )}
-      <p>{`Página ${query.pageNumber} de ${pageCount}`}</p>
+      <p>{`Página ${query.pageNumber}\u00a0de\u00a0${pageCount}`}</p>
       {query.pageNumber < pageCount && (
         <a className="button" rel="next" href={buildPagePath(query.pageNumber + 1)} aria-label="Próxima página">
           Próxima

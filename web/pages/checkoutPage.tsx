@@ -55,7 +55,7 @@ export function renderCheckoutPage({ site, profile }: StoreProps): string {
   );
 }
 
-/** Its button is far from "Enviar pedido", so that the second tap of a double tap cannot confirm a change. */
+/** Replaces the submit bar when the server reports a changed price or a missing product. */
 function CartChanges(): VNode {
   return (
     <section
@@ -73,7 +73,7 @@ function CartChanges(): VNode {
       <ul id="cart-change-list" />
       <div data-cart-state="filled" hidden>
         <CartTotal label="Novo total" />
-        <button className="button" form="checkout-form">
+        <button id="confirm-button" className="button" form="checkout-form">
           Confirmar e enviar
         </button>
       </div>
