@@ -1,39 +1,79 @@
 import type { Collections } from '@freguesia/domain/documents/collections';
-import type { Customer } from '@freguesia/domain/documents/customer';
-import { parsePhone } from '@freguesia/domain/phone';
+import type { Customer, CustomerFields } from '@freguesia/domain/documents/customer';
+import { formatPhone, parsePhone } from '@freguesia/domain/phone';
 import { compareText, matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
 import { selectCustomers } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 
-/** Returns her normalized name from its first letter or digit, so that a leading emoji does not change her position. */
-export const getCustomerSortKey = memoizeSelector((customer: Customer) =>
-  normalizeSearchText(customer.name).replace(/^[^a-z0-9]+/, ''),
+type CustomerCollection = Pick<Collections, 'customers'>;
+
+/** Precomputed, so that a keystroke normalizes only the query. */
+export interface SearchKeys {
+  /** The normalized name from its first letter or digit, so that a leading emoji does not change the order. */
+  sortKey: string;
+  /** The alphabetical section: "A" to "Z", or "#". */
+  initial: string;
+  searchText: string;
+}
+
+export interface IndexedCustomer extends SearchKeys {
+  customer: Customer;
+}
+
+export function buildSearchKeys({ name, phone, notes }: Pick<CustomerFields, 'name' | 'phone' | 'notes'>): SearchKeys {
+  const nameText = normalizeSearchText(name);
+  const phoneText = phone ? `${phone.slice(2)} ${formatPhone(phone)}` : '';
+  const sortKey = nameText.replace(/^[^a-z0-9]+/, '') || nameText;
+  return {
+    sortKey,
+    initial: /^[a-z]/.test(sortKey) ? sortKey.charAt(0).toUpperCase() : '#',
+    searchText: `${nameText}\n${phoneText}\n${notes ? normalizeSearchText(notes) : ''}`,
+  };
+}
+
+export function compareSortKeys(left: SearchKeys, right: SearchKeys): number {
+  return compareText(left.sortKey, right.sortKey);
+}
+
+const indexCustomer = memoizeSelector((customer: Customer) => ({ ...buildSearchKeys(customer), customer }));
+
+const buildSearchIndex = memoizeSelector((customers: readonly Customer[]) =>
+  customers.map((customer) => indexCustomer(customer)).sort(compareSortKeys),
 );
 
-const getIndexEntry = memoizeSelector((customer: Customer) => ({
-  customer,
-  sortKey: getCustomerSortKey(customer),
-  searchText: normalizeSearchText(`${customer.name}\n${customer.phone?.slice(2) ?? ''}\n${customer.notes ?? ''}`),
-}));
-
-const selectSearchIndex = memoizeSelector((customers: readonly Customer[]) =>
-  customers.map((customer) => getIndexEntry(customer)).sort((left, right) => compareText(left.sortKey, right.sortKey)),
-);
+/** Sorted by name. */
+export function selectSearchIndex(collections: CustomerCollection): readonly IndexedCustomer[] {
+  return buildSearchIndex(selectCustomers(collections));
+}
 
 /** Returns the digits of a query that is a whole or partial phone number, or null. */
-function getPhoneDigits(query: string): string | null {
+export function getPhoneDigits(query: string): string | null {
   if (/\p{L}/u.test(query)) return null;
   const phone = parsePhone(query);
   return 'value' in phone ? phone.value.slice(2) : query.replace(/^\W*\+55|\D/g, '') || null;
 }
 
-/** Returns the customers whose name, phone or notes have every word of `query`, sorted by name. */
-export function searchCustomers(collections: Pick<Collections, 'customers'>, query: string): Customer[] {
+/** Returns the `entries` whose name, phone or notes have every word of `query`, in any order. */
+export function filterByQuery<Entry extends Pick<SearchKeys, 'searchText'>>(
+  entries: readonly Entry[],
+  query: string,
+): Entry[] {
   const terms = splitSearchTerms(query);
   const phoneDigits = getPhoneDigits(query);
-  return selectSearchIndex(selectCustomers(collections))
-    .filter(
-      ({ searchText }) => matchesSearchTerms(searchText, terms) || (phoneDigits && searchText.includes(phoneDigits)),
-    )
-    .map((entry) => entry.customer);
+  return entries.filter(
+    ({ searchText }) => matchesSearchTerms(searchText, terms) || (phoneDigits && searchText.includes(phoneDigits)),
+  );
+}
+
+/** Sorted by name. */
+export function searchCustomers(collections: CustomerCollection, query: string): Customer[] {
+  return filterByQuery(selectSearchIndex(collections), query).map((entry) => entry.customer);
+}
+
+/** Returns the sentence of the notes, or the phone, that made `customer` match `query`. Null when the name matches. */
+export function describeSearchMatch({ name, phone, notes }: Customer, query: string): string | null {
+  const term = splitSearchTerms(query).find((candidate) => !normalizeSearchText(name).includes(candidate));
+  if (!term) return null;
+  const sentence = notes?.split(/\n|[.!?] /).find((candidate) => normalizeSearchText(candidate).includes(term));
+  return sentence ?? (phone && formatPhone(phone));
 }

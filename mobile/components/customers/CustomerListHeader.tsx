@@ -1,0 +1,106 @@
+import { formatCount, formatInteger } from '@freguesia/domain/text';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import {
+  INACTIVE_DAY_COUNT,
+  type CustomerFilter,
+  type CustomerListOptions,
+  type CustomerSort,
+  type EntriesByFilter,
+} from '../../lib/customers/customerList';
+import { useSheets } from '../../lib/overlays/sheetContext';
+import { routes } from '../../lib/routes';
+import { SyncBanner } from '../sync/SyncBanner';
+import { Button } from '../ui/Button';
+import { ChipGroup, ChipScroller, type Option } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
+import { OptionSheet } from '../ui/OptionSheet';
+import { ScreenTitle } from '../ui/ScreenTitle';
+import { SearchField } from '../ui/SearchField';
+
+const FILTER_OPTIONS: Option<CustomerFilter>[] = [
+  { value: 'all', label: 'Todas' },
+  { value: 'owing', label: 'Devendo' },
+  { value: 'repurchase', label: 'Repor' },
+  { value: 'birthday', label: 'Aniversário no mês' },
+  { value: 'inactive', label: `${INACTIVE_DAY_COUNT} dias sem comprar` },
+];
+
+const SORT_OPTIONS: Option<CustomerSort>[] = [
+  { value: 'name', label: 'Nome' },
+  { value: 'latestPurchase', label: 'Compra mais recente' },
+  { value: 'totalBought', label: 'Quem mais comprou' },
+];
+
+interface CustomerListHeaderProps {
+  entriesByFilter: EntriesByFilter;
+  options: CustomerListOptions;
+  onChange(changes: Partial<CustomerListOptions>): void;
+}
+
+export function CustomerListHeader({ entriesByFilter, options, onChange }: CustomerListHeaderProps): ReactElement {
+  const { openSheet } = useSheets();
+  const customerCount = entriesByFilter.all.length;
+  const hasCustomers = customerCount > 0;
+  const filterOptions = FILTER_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: `${label} ${formatInteger(entriesByFilter[value].length)}`,
+  }));
+
+  function openSortOptions(): void {
+    openSheet(
+      <OptionSheet
+        label="Ordenar por"
+        options={SORT_OPTIONS}
+        value={options.sort}
+        onChange={(sort) => onChange({ sort })}
+      />,
+    );
+  }
+
+  return (
+    <>
+      <ScreenTitle
+        title="Clientes"
+        subtitle={hasCustomers ? formatCount(customerCount, 'cliente', 'clientes') : undefined}
+        action={
+          <>
+            {hasCustomers && (
+              <IconButton
+                icon="sliders"
+                label="Ordenar"
+                tone={options.sort === 'name' ? 'neutral' : 'dark'}
+                onPress={openSortOptions}
+              />
+            )}
+            <Button
+              size="small"
+              icon="plus"
+              label="Nova"
+              accessibilityLabel="Nova cliente"
+              onPress={() => router.navigate(routes.newCustomer)}
+            />
+          </>
+        }
+      />
+      <SyncBanner />
+      {hasCustomers && (
+        <>
+          <SearchField
+            placeholder="Nome, telefone ou anotação"
+            value={options.query}
+            onChangeText={(query) => onChange({ query })}
+          />
+          <ChipScroller>
+            <ChipGroup
+              label="Filtrar clientes"
+              options={filterOptions}
+              value={options.filter}
+              onChange={(filter) => onChange({ filter })}
+            />
+          </ChipScroller>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Customer } from '@freguesia/domain/documents/customer';
+import { selectCustomers } from '../selectors/customerSelectors';
+import { buildSearchKeys, selectSearchIndex } from './customerSearch';
+
+type CustomerCollection = Pick<Collections, 'customers'>;
+
+export function findOtherPhoneOwner(
+  collections: CustomerCollection,
+  phone: string,
+  excludedCustomerId: string,
+): Customer | null {
+  return selectCustomers(collections).find((other) => other.phone === phone && other.id !== excludedCustomerId) ?? null;
+}
+
+/** Returns another customer with her phone, or else one with her name, unless their phones tell them apart. */
+export function findLikelyDuplicate(collections: CustomerCollection, customer: Customer): Customer | null {
+  const phoneOwner = customer.phone && findOtherPhoneOwner(collections, customer.phone, customer.id);
+  if (phoneOwner) return phoneOwner;
+
+  const nameKey = buildSearchKeys(customer).sortKey;
+  const namesake = selectSearchIndex(collections).find(
+    ({ sortKey, customer: other }) =>
+      sortKey === nameKey && other.id !== customer.id && !(other.phone && customer.phone),
+  );
+  return namesake?.customer ?? null;
+}
