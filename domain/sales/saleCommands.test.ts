@@ -30,7 +30,7 @@ function buildMarkFirstPaidCommand(paymentId) {
 
 function buildEditTotalCommand(totalCents) {
   const fields = { totalCents, discountCents: 10_000 - totalCents };
-  return { name: 'editSale', fields, plan: { instalmentCount: 2, firstDueDate: '2027-02-10' }, isPlanChanged: false };
+  return { name: 'editSale', fields, plan: { instalmentCount: 2, firstDueDate: '2027-02-10' }, isPlanChanged: true };
 }
 
 test('markInstalmentPaid counts an instalment once when two phones mark it', () => {

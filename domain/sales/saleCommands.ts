@@ -30,7 +30,7 @@ interface RecordPayment {
 interface EditSale {
   name: 'editSale';
   fields: Partial<Pick<SaleFields, 'customerId' | 'date' | 'method' | 'lines' | 'discountCents' | 'totalCents'>>;
-  /** Splits the unpaid rest when `isPlanChanged` or the total changes. Otherwise the instalments stay. */
+  /** Splits the unpaid rest when `isPlanChanged` or the total changes. A new total alone keeps the due dates. */
   plan: InstalmentPlan;
   isPlanChanged: boolean;
 }
@@ -68,12 +68,21 @@ function markInstalmentPaid(
   { instalmentNumber, instalmentAmountCents, payment }: MarkInstalmentPaid,
 ): SaleFields {
   const instalment = listInstalmentBalances(sale).find((candidate) => candidate.instalmentNumber === instalmentNumber);
-  // After an edit the instalment is a different one, but the money was still received.
-  if (instalment?.amountCents !== instalmentAmountCents) return recordPayment(sale, payment, instalmentNumber);
+  if (instalment?.amountCents === instalmentAmountCents) {
+    // Capping the amount makes two phones that mark one instalment count it once.
+    const amountCents = Math.min(payment.amountCents, instalment.balanceCents);
+    return recordPayment(sale, { ...payment, amountCents }, instalmentNumber);
+  }
 
-  // Capping the amount makes two phones that mark one instalment count it once.
-  const amountCents = Math.min(payment.amountCents, instalment.balanceCents);
-  return recordPayment(sale, { ...payment, amountCents }, instalmentNumber);
+  // Another phone edited the instalment. If it also received a payment for it, that may be the same money.
+  const expectedPaidCents = instalmentAmountCents - payment.amountCents;
+  if (instalment && calculatePaidCents(instalment) > expectedPaidCents) {
+    throw new CodedError(
+      'instalmentPaidElsewhere',
+      `instalmentNumber ${instalmentNumber} was edited and paid since the command was built`,
+    );
+  }
+  return recordPayment(sale, payment, instalmentNumber);
 }
 
 function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNumber?: number): SaleFields {
@@ -150,8 +159,13 @@ function editSale(sale: SaleFields, { fields, plan, isPlanChanged }: EditSale): 
       dueDate,
     }));
   const lastPaidNumber = Math.max(0, ...paidInstalments.map(({ instalmentNumber }) => instalmentNumber));
+  const keptDueDates = isPlanChanged ? [] : listUnpaidInstalments(sale).map(({ dueDate }) => dueDate);
   const unpaidInstalments = buildInstalments({ ...plan, totalCents: editedSale.totalCents - paidCents }).map(
-    (instalment) => ({ ...instalment, instalmentNumber: lastPaidNumber + instalment.instalmentNumber }),
+    ({ instalmentNumber, amountCents, dueDate }, index) => ({
+      instalmentNumber: lastPaidNumber + instalmentNumber,
+      amountCents,
+      dueDate: keptDueDates[index] ?? dueDate,
+    }),
   );
   return { ...editedSale, instalments: [...paidInstalments, ...unpaidInstalments] };
 }

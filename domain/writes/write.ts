@@ -48,6 +48,7 @@ export type WriteErrorCode =
   | 'invalidDocument'
   | 'orderAlreadyResolved'
   | 'instalmentMissing'
+  | 'instalmentPaidElsewhere'
   | 'paymentMissing'
   /** `details.balanceCents` is what is still owed. */
   | 'paymentExceedsBalance'

@@ -8,13 +8,25 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', color = 'text', align, style, ...props }: AppTextProps): ReactElement {
+/** "400 ml" in a product name must wrap as one word. */
+const QUANTITY_UNIT_PATTERN = /(\d) (ml|g|kg|L)(?= |$)/g;
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...props
+}: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.text, textVariants[variant], { color: colors[color], textAlign: align }, style]}
-    />
+    >
+      {typeof children === 'string' ? children.replace(QUANTITY_UNIT_PATTERN, '$1\u00a0$2') : children}
+    </Text>
   );
 }
 

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 38,
-    paddingHorizontal: 15,
+    paddingHorizontal: 14,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -19,6 +19,8 @@ export function describeMutationFailure({ errorCode, details }: MutationFailure)
       return 'Esse registro não existe mais.';
     case 'instalmentMissing':
       return 'As parcelas dessa venda mudaram em outro celular.';
+    case 'instalmentPaidElsewhere':
+      return 'Essa parcela foi alterada e recebida em outro celular. Confira a venda.';
     case 'paymentMissing':
       return 'Esse pagamento foi desfeito em outro celular.';
     case 'invalidDocument':

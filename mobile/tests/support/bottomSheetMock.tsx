@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 
 type BottomSheetProps = PropsWithChildren<{ ref?: Ref<unknown>; enablePanDownToClose?: boolean; onClose?(): void }>;
 
@@ -24,7 +24,8 @@ export default function BottomSheet({ ref, children, enablePanDownToClose, onClo
   );
 }
 
-export const BottomSheetView = View;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
-export const useBottomSheetScrollableCreator = () => ScrollView;
+
+const renderScrollView = (props: ScrollViewProps) => <ScrollView {...props} />;
+export const useBottomSheetScrollableCreator = () => renderScrollView;
