@@ -8,7 +8,7 @@ import type { Debt } from '../../lib/ledger/debts';
 import { describeInstalment } from '../../lib/ledger/instalmentLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import type { PixDetails } from '../../lib/pix/pixDetails';
-import { spacing } from '../../lib/theme';
+import { spacing, type TextVariant } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { MoneyText } from '../ui/MoneyText';
 import { QrCode } from '../ui/QrCode';
@@ -16,8 +16,6 @@ import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
 
 const QR_CODE_LABEL = 'QR Code do Pix';
-/** From R$ 1.000,00 the headline size does not fit beside the QR code on a narrow screen. */
-const MIN_LONG_AMOUNT_CENTS = 100_000;
 
 interface ChargeHeaderProps {
   debt: Debt;
@@ -35,6 +33,12 @@ function formatChargeTitle({ customer, receivables }: Debt): string {
   return `Cobrar ${getFirstName(customer?.name ?? '') || 'cliente'} · ${instalmentsText}`;
 }
 
+/** Returns the largest size at which `amountCents` fits beside the QR code on a 320-point screen. */
+function getAmountVariant(amountCents: number): TextVariant {
+  if (amountCents < 10_000) return 'headline';
+  return amountCents < 100_000 ? 'title' : 'smallTitle';
+}
+
 export function ChargeHeader({ debt, charge, pixDetails }: ChargeHeaderProps): ReactElement {
   const { openSheet } = useSheets();
   return (
@@ -44,7 +48,8 @@ export function ChargeHeader({ debt, charge, pixDetails }: ChargeHeaderProps): R
           {formatChargeTitle(debt)}
         </AppText>
         <MoneyText
-          variant={charge.amountCents < MIN_LONG_AMOUNT_CENTS ? 'headline' : 'smallTitle'}
+          variant={getAmountVariant(charge.amountCents)}
+          style={styles.amount}
           amountCents={charge.amountCents}
         />
         <AppText variant="caption" color="muted" numberOfLines={2}>
@@ -69,4 +74,5 @@ function QrCodeSheet({ charge }: { charge: Charge }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1 },
+  amount: { marginTop: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents } from '@freguesia/domain/sales/ledgerTotals';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { buildCharge } from '../../lib/ledger/charge';
 import { listDueReceivables, type DebtTarget } from '../../lib/ledger/debts';
 import { useDebt } from '../../lib/ledger/ledgerHooks';
@@ -61,6 +62,7 @@ export function ChargeSheet({ target, pixDetails }: ChargeSheetProps): ReactElem
         multiline
         value={message}
         onChangeText={setEditedMessage}
+        style={styles.message}
         hint={phone ? undefined : 'Cliente sem telefone: você escolhe a conversa no WhatsApp.'}
       />
       <Button
@@ -80,3 +82,5 @@ export function ChargeSheet({ target, pixDetails }: ChargeSheetProps): ReactElem
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { minHeight: 118 } });

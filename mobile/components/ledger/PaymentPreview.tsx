@@ -36,7 +36,7 @@ export function PaymentPreview({ receivables, amountCents }: PaymentPreviewProps
           <MoneyText amountCents={sumBy(hiddenAllocations, ({ allocatedCents }) => allocatedCents)} />
         </View>
       )}
-      <View style={[styles.row, allocations.length > 0 && styles.totalRow]}>
+      <View style={[styles.row, styles.totalRow]}>
         <AppText variant="bodyStrong" color={remainingCents > 0 ? 'text' : 'accent'} style={styles.label}>
           {remainingCents > 0 ? 'Fica faltando' : 'Fica tudo pago'}
         </AppText>

@@ -12,9 +12,11 @@ import {
 } from '../../lib/ledger/paymentMutations';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { getCustomerName } from '../../lib/selectors/customerSelectors';
+import { useToday } from '../../lib/useToday';
 import { Button } from '../ui/Button';
+import { DateField } from '../ui/DateField';
 import { Sheet } from '../ui/Sheet';
-import { PaymentDetailsFields } from './PaymentDetailsFields';
+import { PaymentMethodChips } from './PaymentMethodChips';
 
 interface PaymentSheetProps {
   customerId: string;
@@ -27,13 +29,15 @@ export function PaymentSheet({ customerId, payment }: PaymentSheetProps): ReactE
   const customerSales = useCustomerSales(customerId);
   const { closeSheet } = useCurrentSheet();
   const saveMutation = useSaveMutation();
+  const today = useToday();
   // Fixed on opening, so that the closing sheet keeps its title after a removal.
   const [parts] = useState(() => listPaymentParts(customerSales, payment.paymentId));
-  const [details, setDetails] = useState<PaymentDetails>(payment);
+  const [paidDate, setPaidDate] = useState(payment.paidDate);
+  const [method, setMethod] = useState(payment.method);
 
   const changedFields: Partial<PaymentDetails> = {};
-  if (details.paidDate !== payment.paidDate) changedFields.paidDate = details.paidDate;
-  if (details.method !== payment.method) changedFields.method = details.method;
+  if (paidDate !== payment.paidDate) changedFields.paidDate = paidDate;
+  if (method !== payment.method) changedFields.method = method;
   const hasChanges = Object.keys(changedFields).length > 0;
 
   async function savePayment(): Promise<void> {
@@ -52,7 +56,8 @@ export function PaymentSheet({ customerId, payment }: PaymentSheetProps): ReactE
       subtitle={parts.length > 1 ? `Entrou em ${parts.length} parcelas. A mudança vale para todas.` : customerName}
       hasChanges={hasChanges}
     >
-      <PaymentDetailsFields details={details} onChange={setDetails} />
+      <PaymentMethodChips value={method} onChange={setMethod} />
+      <DateField label="Data do pagamento" value={paidDate} maximumDate={today} onChange={setPaidDate} />
       <Button label="Salvar" onPress={savePayment} />
       <Button variant="danger" label="Remover pagamento" onPress={removePayment} />
     </Sheet>

@@ -7,10 +7,12 @@ import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { getCustomerName } from '../../lib/selectors/customerSelectors';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
+import { ScreenTitle } from '../ui/ScreenTitle';
 import { Sheet } from '../ui/Sheet';
 import { AmountChips } from './AmountChips';
 import { NoDebtState } from './NoDebtState';
-import { PaymentDetailsFields } from './PaymentDetailsFields';
+import { PaymentDateButton } from './PaymentDateButton';
+import { PaymentMethodChips } from './PaymentMethodChips';
 import { PaymentPreview } from './PaymentPreview';
 
 /** Receives any amount up to the balance of a customer or of one sale, oldest due date first. */
@@ -27,20 +29,27 @@ export function ReceivePaymentSheet(target: { customerId: string } | { saleId: s
     );
   }
 
-  const balanceText = `${getCustomerName(customer)} deve ${formatMoney(calculateToReceiveCents(receivables))}`;
   return (
-    <Sheet
-      title="Receber"
-      subtitle={'saleId' in target ? `${balanceText} nesta conta` : balanceText}
-      hasChanges={hasChanges}
-    >
+    <Sheet hasChanges={hasChanges}>
+      <ScreenTitle
+        variant="smallTitle"
+        title="Receber"
+        subtitle={`${getCustomerName(customer)} · falta\u00a0${formatMoney(calculateToReceiveCents(receivables))}`}
+        action={
+          <Controller
+            control={control}
+            name="paidDate"
+            render={({ field }) => <PaymentDateButton value={field.value} onChange={field.onChange} />}
+          />
+        }
+      />
       <FormTextField control={control} name="amount" kind="money" label="Valor recebido" />
       <AmountChips receivables={receivables} amountCents={amountCents} onChange={setAmountCents} />
-      <PaymentPreview receivables={receivables} amountCents={amountCents ?? 0} />
+      {amountCents !== null && <PaymentPreview receivables={receivables} amountCents={amountCents} />}
       <Controller
         control={control}
-        name="details"
-        render={({ field }) => <PaymentDetailsFields details={field.value} onChange={field.onChange} />}
+        name="method"
+        render={({ field }) => <PaymentMethodChips value={field.value} onChange={field.onChange} />}
       />
       <Button
         icon="check"

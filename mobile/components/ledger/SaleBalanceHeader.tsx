@@ -37,7 +37,7 @@ export function SaleBalanceHeader({ sale }: { sale: Sale }): ReactElement {
           </AppText>
         </View>
       ) : (
-        <Badge tone="accent" label="Tudo pago" />
+        <Badge tone="accent" label={sale.totalCents > 0 ? 'Tudo pago' : 'Brinde'} />
       )}
     </View>
   );
@@ -45,6 +45,6 @@ export function SaleBalanceHeader({ sale }: { sale: Sale }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingBottom: spacing.xs },
-  customerLine: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  customerLine: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%', marginBottom: spacing.xs },
   progress: { gap: spacing.sm, width: 240, marginTop: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { formatSaleTitle } from '../../lib/ledger/saleLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { useToday } from '../../lib/useToday';
 import { SyncBanner } from '../sync/SyncBanner';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -51,7 +52,14 @@ export function SaleDetail({ sale }: { sale: Sale }): ReactElement {
         <SyncBanner />
         <SaleBalanceHeader sale={sale} />
         {instalments.length > 0 && (
-          <Section title={instalments.length > 1 ? 'Parcelas' : 'Pagamento'}>
+          <Section
+            title={instalments.length > 1 ? 'Parcelas' : 'Pagamento'}
+            trailing={
+              <AppText variant="caption" color="subtle">
+                Toque para alterar
+              </AppText>
+            }
+          >
             <RowGroup>
               {instalments.map((instalment) => (
                 <InstalmentRow key={instalment.instalmentNumber} sale={sale} instalment={instalment} />

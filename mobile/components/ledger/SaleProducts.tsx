@@ -2,6 +2,7 @@ import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 import type { ReactElement } from 'react';
+import { capitalizeText } from '../../lib/ledger/capitalizeText';
 import { describeSaleMethod } from '../../lib/ledger/saleLabels';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -16,15 +17,8 @@ function describeLinePrice(line: SaleLine): string {
   return line.quantity > 1 ? `${unitText} = ${formatMoney(calculateSubtotalCents([line]))}` : unitText;
 }
 
-function describeSaleTerms(sale: Sale): string {
-  return [
-    sale.orderId ? 'Pedido da loja' : 'Venda direta',
-    describeSaleMethod(sale),
-    ...(sale.discountCents > 0 ? [`desconto de ${formatMoney(sale.discountCents)}`] : []),
-  ].join(' · ');
-}
-
 export function SaleProducts({ sale }: { sale: Sale }): ReactElement {
+  const methodText = capitalizeText(describeSaleMethod(sale));
   return (
     <Section title="Produtos" trailing={<ProfitText lines={sale.lines} discountCents={sale.discountCents} />}>
       <RowGroup>
@@ -36,9 +30,12 @@ export function SaleProducts({ sale }: { sale: Sale }): ReactElement {
             leading={<SaleLinePhoto line={line} />}
           />
         ))}
+        {sale.discountCents > 0 && (
+          <ListRow title="Desconto" trailing={<MoneyText amountCents={-sale.discountCents} />} />
+        )}
         <ListRow
           title="Total"
-          subtitle={describeSaleTerms(sale)}
+          subtitle={sale.orderId ? `${methodText} · pedido da loja` : methodText}
           trailing={<MoneyText amountCents={sale.totalCents} />}
         />
       </RowGroup>

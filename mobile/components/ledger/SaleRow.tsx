@@ -1,4 +1,6 @@
 import type { Sale } from '@freguesia/domain/documents/sale';
+import { formatMoney } from '@freguesia/domain/money';
+import { calculateBalanceCents } from '@freguesia/domain/sales/saleBalance';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCustomer } from '../../lib/account/dataHooks';
@@ -13,6 +15,8 @@ import { SaleStatusBadge } from './SaleStatusBadge';
 
 function describeSale(sale: Sale): string {
   const linesText = sale.lines.length > 1 ? `${sale.lines.length} produtos` : describeSaleLines(sale);
+  const balanceCents = calculateBalanceCents(sale);
+  if (balanceCents > 0 && sale.payments.length > 0) return `${linesText} · falta\u00a0${formatMoney(balanceCents)}`;
   return sale.kind === 'sale' ? `${linesText} · ${describeSaleMethod(sale)}` : linesText;
 }
 

@@ -30,10 +30,14 @@ export function useOpenCharge(): (target: DebtTarget) => void {
         openSheet(<ChargeSheet target={target} pixDetails={pixDetails} />);
         return;
       }
-      const removeListener = navigation.addListener('focus', () => {
-        removeListener();
-        const savedDetails = readPixDetails(sync);
-        if (savedDetails) openSheet(<ChargeSheet target={target} pixDetails={savedDetails} />);
+      // A screen that charges on mount has not had its first focus event yet, so the return is the focus after a blur.
+      const removeBlurListener = navigation.addListener('blur', () => {
+        removeBlurListener();
+        const removeFocusListener = navigation.addListener('focus', () => {
+          removeFocusListener();
+          const savedDetails = readPixDetails(sync);
+          if (savedDetails) openSheet(<ChargeSheet target={target} pixDetails={savedDetails} />);
+        });
       });
       router.navigate(routes.pixDetails);
     },

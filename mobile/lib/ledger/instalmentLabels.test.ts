@@ -41,7 +41,7 @@ test('describeInstalmentStatus uses the past tense only after the due date', () 
 test('describeInstalmentStatus names the balance after a partial payment', () => {
   const instalment = { ...INSTALMENT, balanceCents: 3000, payments: [createPaymentFixture({ amountCents: 2000 })] };
 
-  assert.equal(describeInstalmentStatus(instalment, '2027-01-31'), 'Vence hoje · falta\u00a0R$\u00a030,00');
+  assert.equal(describeInstalmentStatus(instalment, '2027-01-31'), 'Vence hoje\nFalta R$\u00a030,00');
 });
 
 test('describeInstalmentStatus gives the date and method of a paid instalment', () => {

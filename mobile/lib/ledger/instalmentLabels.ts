@@ -58,13 +58,13 @@ export function describePayment({ paidDate, method }: Payment, today: CalendarDa
   return `${formatDatePhrase(paidDate, today)}, ${PAYMENT_METHOD_PHRASES[method]}`;
 }
 
-/** "Paga em 9 de dez, por Pix", "Venceu em 9 de jan", "Vence hoje · falta R$ 13,34". */
+/** "Paga em 9 de dez, por Pix" or "Venceu em 9 de jan". A partial payment adds a line, "Falta R$ 13,34". */
 export function describeInstalmentStatus(instalment: InstalmentBalance, today: CalendarDate): string {
   const { dueDate, balanceCents, payments } = instalment;
   const dueText = `${dueDate < today ? 'Venceu' : 'Vence'} ${formatDatePhrase(dueDate, today)}`;
   const lastPayment = payments.at(-1);
   if (!lastPayment) return dueText;
   return balanceCents > 0
-    ? `${dueText} · falta\u00a0${formatMoney(balanceCents)}`
+    ? `${dueText}\nFalta ${formatMoney(balanceCents)}`
     : `Paga ${describePayment(lastPayment, today)}`;
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createPaymentFormSchema } from './paymentFormSchema';
 
 const parseAmount = (amount: string) =>
-  createPaymentFormSchema(3334).safeParse({ amount, details: { paidDate: '2027-01-12', method: 'pix' } });
+  createPaymentFormSchema(3334).safeParse({ amount, paidDate: '2027-01-12', method: 'pix' });
 
 test('createPaymentFormSchema accepts the exact balance', () => {
   assert.deepEqual(parseAmount('R$ 33.34').data, { amountCents: 3334, paidDate: '2027-01-12', method: 'pix' });

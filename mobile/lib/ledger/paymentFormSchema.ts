@@ -5,12 +5,7 @@ import { z } from 'zod';
 import { positiveMoneyField } from '../forms/fieldSchemas';
 
 export type PaymentDetails = Pick<Payment, 'paidDate' | 'method'>;
-
-export interface PaymentFormValues {
-  amount: string;
-  details: PaymentDetails;
-}
-
+export type PaymentFormValues = PaymentDetails & { amount: string };
 export type ReceivedAmount = PaymentDetails & Pick<Payment, 'amountCents'>;
 
 /** Refuses an amount above `balanceCents`, and names the balance. */
@@ -21,7 +16,8 @@ export function createPaymentFormSchema(balanceCents: number): z.ZodType<Receive
         (amountCents) => amountCents <= balanceCents,
         `O valor passa do que falta pagar: ${formatMoney(balanceCents)}.`,
       ),
-      details: z.object({ paidDate: calendarDateSchema, method: paymentMethodSchema }),
+      paidDate: calendarDateSchema,
+      method: paymentMethodSchema,
     })
-    .transform(({ amount, details }) => ({ amountCents: amount, ...details }));
+    .transform(({ amount, ...details }) => ({ amountCents: amount, ...details }));
 }

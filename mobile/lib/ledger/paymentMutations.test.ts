@@ -120,6 +120,15 @@ test('buildRemovePaymentChange returns an undo that restores the payment to its 
   assert.deepEqual(applyDrafts(sales, [...drafts, ...undo]), sales);
 });
 
+test('buildRemovePaymentChange returns an undo that adds nothing to an instalment paid on another phone', () => {
+  const sale = createSale('a', '2027-01-15', 2);
+  const serverSales = [{ ...sale, payments: [createPaymentFixture({ amountCents: 5000 })] }];
+
+  const { undo } = buildRemovePaymentChange('Ana', listPaymentParts(receiveAmount([sale], 5000), PAYMENT.paymentId));
+
+  assert.deepEqual(applyDrafts(serverSales, undo), serverSales);
+});
+
 test('buildEditPaymentMutations changes the payment in every sale that it covers', () => {
   const sales = receiveAmount(THREE_SALES, 15_000);
 

@@ -4,6 +4,7 @@ import type { Payment, PaymentMethod, Sale } from '@freguesia/domain/documents/s
 import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import { listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
 import type { NewPayment, SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
 import type { MutationDraft } from '../sync/syncState';
@@ -19,7 +20,7 @@ export interface UndoableChange {
 }
 
 /** The part of a received amount that went to one instalment. */
-export type PaymentPart = Payment & { saleId: string };
+export type PaymentPart = Payment & { saleId: string; instalmentAmountCents: number };
 
 function buildCommandWrite(saleId: string, command: SaleCommand): Write {
   return { type: 'saleCommand', collection: 'sales', documentId: saleId, command };
@@ -47,8 +48,12 @@ export function getDefaultPaymentMethod(sale: Sale): PaymentMethod {
 }
 
 export function listPaymentParts(sales: readonly Sale[], paymentId: string): PaymentPart[] {
-  return sales.flatMap(({ id, payments }) =>
-    payments.filter((payment) => payment.paymentId === paymentId).map((payment) => ({ ...payment, saleId: id })),
+  return sales.flatMap((sale) =>
+    listInstalmentBalances(sale).flatMap(({ amountCents, payments }) =>
+      payments
+        .filter((payment) => payment.paymentId === paymentId)
+        .map((payment) => ({ ...payment, saleId: sale.id, instalmentAmountCents: amountCents })),
+    ),
   );
 }
 
@@ -96,8 +101,9 @@ export function buildRemovePaymentChange(customerName: string, parts: readonly P
   const removeWrites = parts.map(({ saleId, paymentId, instalmentNumber }) =>
     buildCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber }),
   );
-  const recordWrites = parts.map(({ saleId, instalmentNumber, ...payment }) =>
-    buildCommandWrite(saleId, { name: 'recordPayment', payment, instalmentNumber }),
+  // markInstalmentPaid is capped at the instalment's balance, so the undo cannot repeat another phone's payment.
+  const recordWrites = parts.map(({ saleId, instalmentNumber, instalmentAmountCents, ...payment }) =>
+    buildCommandWrite(saleId, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
   );
   return {
     drafts: buildRemoveDrafts(customerName, amountCents, removeWrites),

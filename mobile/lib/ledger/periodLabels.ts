@@ -1,9 +1,6 @@
 import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatDayAndMonth, formatDayLabel, formatMonthAndYear, getMonthName } from '@freguesia/domain/dateFormat';
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+import { capitalizeText } from './capitalizeText';
 
 /** "Dezembro de 2026". */
 export function formatMonthTitle(monthDate: CalendarDate): string {

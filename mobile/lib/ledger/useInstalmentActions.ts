@@ -35,7 +35,9 @@ export function useInstalmentActions(receivable: Receivable): InstalmentActions 
       const closingPayment = instalment.balanceCents === 0 ? instalment.payments.at(-1) : undefined;
       return saveChange(
         closingPayment
-          ? buildRemovePaymentChange(customerName, [{ ...closingPayment, saleId: sale.id }])
+          ? buildRemovePaymentChange(customerName, [
+              { ...closingPayment, saleId: sale.id, instalmentAmountCents: instalment.amountCents },
+            ])
           : buildMarkPaidChange(customerName, receivable, { paymentId: createId(), paidDate: today }),
       );
     },

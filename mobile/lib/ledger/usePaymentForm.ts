@@ -39,7 +39,8 @@ export function usePaymentForm(target: DebtTarget, onSaved: () => void): Payment
     mode: 'onChange',
     defaultValues: {
       amount: formatAmount(calculateToReceiveCents(listDueReceivables(receivables, today))),
-      details: { paidDate: today, method: receivables[0] ? getDefaultPaymentMethod(receivables[0].sale) : 'pix' },
+      paidDate: today,
+      method: receivables[0] ? getDefaultPaymentMethod(receivables[0].sale) : 'pix',
     },
   });
   const values = useWatch({ control });
