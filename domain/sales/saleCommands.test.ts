@@ -132,7 +132,10 @@ test('moveDueDate refuses a missing instalment', () => {
 });
 
 test('editSale keeps the instalments when the total and plan are unchanged', () => {
-  assert.deepEqual(listBalances(applyCommands(buildEditTotalCommand(10_000))), [3334, 3333, 3333]);
+  assert.deepEqual(
+    listBalances(applyCommands({ ...buildEditTotalCommand(10_000), isPlanChanged: false })),
+    [3334, 3333, 3333],
+  );
 });
 
 test('editSale splits again when only the plan changes', () => {
