@@ -1,11 +1,11 @@
-import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarDate';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatShortDate } from '@freguesia/domain/dateFormat';
 import { formatMoney } from '@freguesia/domain/money';
-import { LEAD_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { formatInteger } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isWithinLeadTime } from '../../lib/customers/customerProfile';
 import { formatDatePhrase } from '../../lib/ledger/instalmentLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import type { ProductUsage } from '../../lib/repurchase/repurchaseSelectors';
@@ -34,7 +34,7 @@ function getRepurchaseBadge(
   return {
     label:
       dueDate < today ? `Repor desde ${formatShortDate(dueDate, today)}` : `Repor ${formatDatePhrase(dueDate, today)}`,
-    tone: countDaysBetween(today, dueDate) <= LEAD_DAYS ? 'warning' : 'neutral',
+    tone: isWithinLeadTime(dueDate, today) ? 'warning' : 'neutral',
   };
 }
 

@@ -1,11 +1,10 @@
-import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarDate';
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatDayLabel } from '@freguesia/domain/dateFormat';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { formatMoney } from '@freguesia/domain/money';
-import { LEAD_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { formatInteger } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
-import type { CustomerProfile } from '../../lib/customers/customerProfile';
+import { isWithinLeadTime, type CustomerProfile } from '../../lib/customers/customerProfile';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { useToday } from '../../lib/useToday';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -22,7 +21,7 @@ function buildRepurchaseStat(dueDate: CalendarDate | null, today: CalendarDate):
   return {
     label: dueDate < today ? 'Repor desde' : 'Próx. reposição',
     value: formatDayLabel(dueDate, today),
-    color: countDaysBetween(today, dueDate) <= LEAD_DAYS ? 'warning' : 'text',
+    color: isWithinLeadTime(dueDate, today) ? 'warning' : 'text',
   };
 }
 

@@ -1,7 +1,8 @@
-import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import type { Sale } from '@freguesia/domain/documents/sale';
+import { LEAD_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { PeriodTotals } from '@freguesia/domain/sales/ledgerTotals';
 import { findNextRepurchaseDate, selectProductUsages, type ProductUsage } from '../repurchase/repurchaseSelectors';
 import type { Catalog } from '../selectors/catalogSelectors';
@@ -45,4 +46,9 @@ export function buildCustomerProfile(
     productUsages: selectProductUsages(collections, catalog, customer.id),
     likelyDuplicate: findLikelyDuplicate(collections, customer),
   };
+}
+
+/** Returns whether the profile highlights the repurchase date `dueDate`. */
+export function isWithinLeadTime(dueDate: CalendarDate, today: CalendarDate): boolean {
+  return countDaysBetween(today, dueDate) <= LEAD_DAYS;
 }
