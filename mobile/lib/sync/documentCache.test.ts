@@ -106,3 +106,21 @@ test('a payment rewrites one shard once', async (context) => {
 
   assert.equal(setItem.mock.calls.filter((call) => /cache\/\w+\/\d+$/.test(call.arguments[0])).length, 1);
 });
+
+test('a change whose shard could not be saved is pulled again after a restart', async (context) => {
+  const { startSync, server, storedItems, advanceTime } = createSyncHarness(context);
+  await (await startSync()).stop();
+  const storage = createMemoryStorage(storedItems);
+  const setItem = (key: string, value: string) =>
+    key.includes('/orders/') ? rejectAsFull() : storage.setItem(key, value);
+  const sync = await startSync({ storage: { ...storage, setItem } });
+  server.writeDocument(ACCOUNT_ID, 'orders', 'order-1', { deleted: true });
+  await advanceTime(10 * 60_000);
+  server.writeDocument(ACCOUNT_ID, 'orders', 'order-2', { deleted: true });
+  await advanceTime();
+  await sync.stop();
+
+  const { store } = await startSync();
+
+  assert.deepEqual(store.getState().collections.orders.get('order-1'), { id: 'order-1', deleted: true });
+});
