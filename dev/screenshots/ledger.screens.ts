@@ -67,15 +67,25 @@ test('instalment and payment sheets', async ({ app, page }) => {
   await app.capture('ledger/sheet-payment');
 });
 
-test('other kinds of sale', async ({ app }) => {
+test('other kinds of sale', async ({ app, page }) => {
   await app.open('/sales/sale-ana-beatriz-souza-23');
   await app.capture('ledger/detail-down-payment');
   await app.open('/sales/opening-balance-edna-barbosa');
-  await app.capture('ledger/detail-opening-balance');
+  await app.capture('ledger/detail-opening-balance', { height: 1000 });
+  await page.getByRole('button', { name: 'Mais opções' }).click();
+  await page.getByRole('button', { name: 'Corrigir valor' }).click();
+  await page.getByLabel('Total do saldo anterior').fill('10');
+  await page.getByRole('button', { name: 'Salvar' }).click();
+  await app.capture('ledger/sheet-opening-balance');
   await app.open('/sales/sale-1', {
-    accountData: { customers: [createTombstoneFixture()], sales: [createSaleFixture()] },
+    accountData: {
+      customers: [createTombstoneFixture(), createCustomerFixture({ id: 'customer-2' })],
+      sales: [createSaleFixture()],
+    },
   });
   await app.capture('ledger/detail-deleted-customer');
+  await page.getByRole('button', { name: 'Escolher outra' }).click();
+  await app.capture('ledger/sheet-reassign');
   const giftSale = createSaleFixture({ lines: [createSaleLineFixture({ productRef: null, unitPriceCents: 0 })] });
   await app.open('/sales/sale-1', { accountData: { customers: [createCustomerFixture()], sales: [giftSale] } });
   await app.capture('ledger/detail-gift');

@@ -2,6 +2,7 @@ import type { AccountData } from '@freguesia/dev/demo/accountData';
 import {
   createAccountFixture,
   createCustomerFixture,
+  createOpeningBalanceFixture,
   createPaymentFixture,
   createSaleFixture,
   createTombstoneFixture,
@@ -193,6 +194,17 @@ test('the receive sheet keeps the typed amount when storage fails', async () => 
   expect(screen.getByLabelText('Valor recebido')).toHaveDisplayValue('20');
 });
 
+test('a sale of a deleted customer can be reassigned', async () => {
+  const customers = [createTombstoneFixture(), createCustomerFixture({ id: 'customer-2', name: 'Bia Castro' })];
+  const app = await renderLedger(SALE_ROUTE, { customers });
+  expect(screen.getByText('Cliente removida ainda deve')).toBeOnTheScreen();
+
+  await pressControl('button', 'Escolher outra');
+  await pressControl('button', /Bia Castro/);
+
+  expect(app.readSale()).toMatchObject({ customerId: 'customer-2' });
+});
+
 test('cancelling the delete confirmation keeps the sale', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
@@ -201,4 +213,31 @@ test('cancelling the delete confirmation keeps the sale', async () => {
   await app.answerConfirmation(false);
 
   expect(app.readSale()).toMatchObject({ totalCents: 10_000 });
+});
+
+test('correcting an opening balance keeps its payment and splits the rest again', async () => {
+  const payments = [createPaymentFixture({ amountCents: 3334 })];
+  const app = await renderLedger(SALE_ROUTE, {
+    sales: [createOpeningBalanceFixture({ id: 'sale-1', plan: PLAN, payments })],
+  });
+
+  await pressControl('button', 'Mais opções');
+  await pressControl('button', 'Corrigir valor');
+  await fillField('Total do saldo anterior', '133,34');
+  await pressControl('button', 'Salvar');
+
+  expect(app.readSale()).toMatchObject({
+    payments,
+    instalments: [3334, 5000, 5000].map((amountCents) => ({ amountCents })),
+  });
+});
+
+test('the receipt sheet shares the receipt', async () => {
+  const app = await renderLedger(SALE_ROUTE);
+
+  await pressControl('button', 'Mais opções');
+  await pressControl('button', 'Enviar comprovante');
+  await pressControl('button', 'Compartilhar');
+
+  expect(app.sharedTexts).toEqual([expect.stringMatching(/Falta pagar: R\$\s100,00/)]);
 });

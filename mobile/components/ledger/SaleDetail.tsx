@@ -1,6 +1,7 @@
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { getSaleStatus, listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
 import type { ReactElement } from 'react';
+import { useCustomer } from '../../lib/account/dataHooks';
 import { formatDatePhrase } from '../../lib/ledger/instalmentLabels';
 import { formatSaleTitle } from '../../lib/ledger/saleLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
@@ -22,7 +23,8 @@ import { useSaleActions } from './useSaleActions';
 
 /** The screen of one sale or opening balance. */
 export function SaleDetail({ sale }: { sale: Sale }): ReactElement {
-  const { openMenu, openReceipt } = useSaleActions(sale);
+  const customer = useCustomer(sale.customerId);
+  const { openMenu, openReceipt, openCustomerPicker } = useSaleActions(sale);
   const { openSheet } = useSheets();
   const today = useToday();
   const instalments = listInstalmentBalances(sale);
@@ -51,6 +53,14 @@ export function SaleDetail({ sale }: { sale: Sale }): ReactElement {
       <ScrollContent>
         <SyncBanner />
         <SaleBalanceHeader sale={sale} />
+        {!customer && (
+          <Notice
+            tone="warning"
+            icon="user-x"
+            message="A cliente foi excluída."
+            action={{ label: 'Escolher outra', onPress: openCustomerPicker }}
+          />
+        )}
         {instalments.length > 0 && (
           <Section
             title={instalments.length > 1 ? 'Parcelas' : 'Pagamento'}

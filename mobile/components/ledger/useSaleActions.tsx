@@ -6,6 +6,7 @@ import { useSaveMutation } from '../../lib/account/useSaveMutation';
 import { formatSaleTitle, SALE_KIND_NOUNS } from '../../lib/ledger/saleLabels';
 import {
   buildDeleteSaleMutation,
+  buildReassignSaleMutation,
   describeSaleDeletion,
 } from '../../lib/ledger/saleMutations';
 import { navigateBack } from '../../lib/navigateBack';
@@ -14,12 +15,15 @@ import { routes } from '../../lib/routes';
 import { getCustomerName } from '../../lib/selectors/customerSelectors';
 import { useServices } from '../../lib/servicesContext';
 import { useToday } from '../../lib/useToday';
+import { CustomerPickerSheet } from '../saleForm/CustomerPickerSheet';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { EditOpeningBalanceSheet } from './EditOpeningBalanceSheet';
 import { ReceiptSheet } from './ReceiptSheet';
 
 interface SaleActions {
   openMenu(): void;
   openReceipt(): void;
+  openCustomerPicker(): void;
 }
 
 export function useSaleActions(sale: Sale): SaleActions {
@@ -32,6 +36,14 @@ export function useSaleActions(sale: Sale): SaleActions {
 
   function openReceipt(): void {
     openSheet(<ReceiptSheet sale={sale} />);
+  }
+
+  function openCustomerPicker(): void {
+    const reassignSale = (customerId: string): Promise<boolean> =>
+      saveMutation(buildReassignSaleMutation(sale, customerId), { successMessage: 'Cliente trocada' });
+    openSheet(
+      <CustomerPickerSheet title="Passar para quem?" excludedCustomerId={customer?.id} onSelect={reassignSale} />,
+    );
   }
 
   async function deleteSale(): Promise<void> {
@@ -52,6 +64,12 @@ export function useSaleActions(sale: Sale): SaleActions {
     const actions: SheetAction[] = [{ icon: 'file-text', label: 'Enviar comprovante', onPress: openReceipt }];
     if (sale.kind === 'sale') {
       actions.push({ icon: 'edit-2', label: 'Editar venda', onPress: () => router.navigate(routes.editSale(sale.id)) });
+    } else {
+      actions.push({
+        icon: 'edit-2',
+        label: 'Corrigir valor',
+        onPress: () => openSheet(<EditOpeningBalanceSheet sale={sale} />),
+      });
     }
     if (customer) {
       actions.push({
@@ -61,6 +79,7 @@ export function useSaleActions(sale: Sale): SaleActions {
       });
     }
     actions.push(
+      { icon: 'repeat', label: 'Trocar cliente', onPress: openCustomerPicker },
       { icon: 'trash-2', label: deleteLabel, isDestructive: true, onPress: deleteSale },
     );
     openSheet(
@@ -68,5 +87,5 @@ export function useSaleActions(sale: Sale): SaleActions {
     );
   }
 
-  return { openMenu, openReceipt };
+  return { openMenu, openReceipt, openCustomerPicker };
 }

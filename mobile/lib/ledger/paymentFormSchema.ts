@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '@freguesia/domain/documents/fields';
 import { paymentMethodSchema, type Payment } from '@freguesia/domain/documents/sale';
-import { formatMoney } from '@freguesia/domain/money';
 import { z } from 'zod';
+import { describeMutationFailure } from '../account/failureMessages';
 import { positiveMoneyField } from '../forms/fieldSchemas';
 
 export type PaymentDetails = Pick<Payment, 'paidDate' | 'method'>;
@@ -14,7 +14,7 @@ export function createPaymentFormSchema(balanceCents: number): z.ZodType<Receive
     .object({
       amount: positiveMoneyField.refine(
         (amountCents) => amountCents <= balanceCents,
-        `O valor passa do que falta pagar: ${formatMoney(balanceCents)}.`,
+        describeMutationFailure({ errorCode: 'paymentExceedsBalance', details: { balanceCents } }),
       ),
       paidDate: calendarDateSchema,
       method: paymentMethodSchema,

@@ -1,6 +1,7 @@
 import type { Sale } from '@freguesia/domain/documents/sale';
+import { MAX_INSTALMENT_COUNT } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
-import { calculateBalanceCents, calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
+import { calculateBalanceCents, calculatePaidCents, listUnpaidInstalments } from '@freguesia/domain/sales/saleBalance';
 import type { Write } from '@freguesia/domain/writes/write';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
 import { SALE_KIND_NOUNS } from './saleLabels';
@@ -31,5 +32,17 @@ export function buildReassignSaleMutation(sale: Sale, customerId: string): Mutat
     description: `Passar ${SALE_KIND_NOUNS[sale.kind]} de ${formatMoney(sale.totalCents)} para outra cliente`,
     writes: [{ type: 'merge', collection: 'sales', documentId: sale.id, fields: { customerId } }],
     dependencyPaths: [buildDocumentPath('customers', customerId)],
+  };
+}
+
+/** Keeps the payments, and splits the rest into as many instalments as were unpaid. */
+export function buildEditOpeningBalanceMutation(sale: Sale, totalCents: number): MutationDraft {
+  const unpaidInstalments = listUnpaidInstalments(sale);
+  const firstDueDate = (unpaidInstalments[0] ?? sale.instalments.at(-1))?.dueDate ?? sale.date;
+  const plan = { instalmentCount: Math.min(unpaidInstalments.length || 1, MAX_INSTALMENT_COUNT), firstDueDate };
+  const command = { name: 'editSale', fields: { totalCents }, plan, isPlanChanged: false } as const;
+  return {
+    description: `Corrigir saldo anterior para ${formatMoney(totalCents)}`,
+    writes: [{ type: 'saleCommand', collection: 'sales', documentId: sale.id, command }],
   };
 }
