@@ -38,10 +38,8 @@ export const routes = {
   profile: '/profile',
   accountDetails: '/profile/details',
   pixDetails: '/profile/pix',
-  weeklySummary: '/profile/weekly-summary',
   dataExport: '/profile/export',
   about: '/profile/about',
-  privacyNotice: '/profile/privacy',
   accountDeletion: '/profile/delete-account',
   syncStatus: '/sync',
 } as const;

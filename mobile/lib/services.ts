@@ -104,13 +104,19 @@ export interface NotificationService {
   subscribeToPresses(listener: (route: string) => void): Unsubscribe;
 }
 
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
 /** Each method rejects when the system cannot do it. */
 export interface SharingService {
   openUrl(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
   /** Downloads the image at `photoUrl` and shares it as a file. */
   sharePhoto(photoUrl: string): Promise<void>;
-  shareTextFile(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+  shareTextFile(file: TextFile): Promise<void>;
   copyText(text: string): Promise<void>;
 }
 

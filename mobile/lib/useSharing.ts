@@ -1,5 +1,6 @@
 import { buildWhatsappUrl } from '@freguesia/domain/whatsappUrl';
 import { useShowToast } from './overlays/toastContext';
+import type { TextFile } from './services';
 import { useServices } from './servicesContext';
 
 /** Each action resolves to whether it worked, and shows a toast when it did not. */
@@ -9,6 +10,7 @@ export interface SharingActions {
   callPhone(phone: string): Promise<boolean>;
   openUrl(url: string): Promise<boolean>;
   shareText(text: string): Promise<boolean>;
+  shareTextFile(file: TextFile): Promise<boolean>;
   copyText(text: string, successMessage: string): Promise<boolean>;
 }
 
@@ -32,6 +34,7 @@ export function useSharing(): SharingActions {
     callPhone: (phone) => reportFailure(sharing.openUrl(`tel:+${phone}`), 'Não foi possível fazer a ligação.'),
     openUrl: (url) => reportFailure(sharing.openUrl(url), 'Não foi possível abrir o link.'),
     shareText: (text) => reportFailure(sharing.shareText(text), 'Não foi possível compartilhar.'),
+    shareTextFile: (file) => reportFailure(sharing.shareTextFile(file), 'Não foi possível criar o arquivo.'),
     copyText: (text, message) =>
       reportFailure(
         sharing.copyText(text).then(() => showToast({ message })),

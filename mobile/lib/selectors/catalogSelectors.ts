@@ -54,3 +54,7 @@ export function selectCatalog(collections: Collections, mediaUrls: MediaUrls): C
   const { networkProducts, ownProducts, storeItems } = collections;
   return buildCatalog(networkProducts, ownProducts, storeItems, selectLinkedNetworks(collections), mediaUrls);
 }
+
+export const countStoreProducts = memoizeSelector(
+  (catalog: Catalog) => Array.from(catalog.values()).filter((product) => product.inStore).length,
+);
