@@ -1,14 +1,17 @@
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useIsAssistantEnabled } from '../../lib/assistant/useIsAssistantEnabled';
 import { routes } from '../../lib/routes';
 import { useSharing } from '../../lib/useSharing';
+import { AssistantMessageButton } from '../assistant/AssistantMessageButton';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Notice } from '../ui/Notice';
 
 export function ContactButtons({ customer: { id, phone } }: { customer: Customer }): ReactElement {
   const { openWhatsapp, callPhone } = useSharing();
+  const isAssistantEnabled = useIsAssistantEnabled();
 
   return (
     <>
@@ -28,6 +31,7 @@ export function ContactButtons({ customer: { id, phone } }: { customer: Customer
           disabled={phone === null}
           onPress={() => phone && callPhone(phone)}
         />
+        {isAssistantEnabled && <AssistantMessageButton customerId={id} />}
       </ButtonRow>
       {phone === null && (
         <Notice

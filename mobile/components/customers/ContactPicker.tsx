@@ -34,7 +34,7 @@ export function ContactPicker({ addressBook, selection }: ContactPickerProps): R
 
   const header = (
     <>
-      <ScreenTitle title="Trazer da agenda" subtitle="Só os contatos que você marcar saem do celular." />
+      <ScreenTitle title="Trazer da agenda" subtitle="Só guardamos os contatos que você marcar." />
       <SyncBanner />
       {status === 'limited' && (
         <Notice

@@ -22,8 +22,8 @@ const FILTER_OPTIONS: Option<CustomerFilter>[] = [
   { value: 'all', label: 'Todas' },
   { value: 'owing', label: 'Devendo' },
   { value: 'repurchase', label: 'Repor' },
-  { value: 'birthday', label: 'Aniversário no mês' },
-  { value: 'inactive', label: `${INACTIVE_DAY_COUNT} dias sem comprar` },
+  { value: 'birthday', label: 'Aniversariantes' },
+  { value: 'inactive', label: `Sem comprar há ${INACTIVE_DAY_COUNT} dias` },
 ];
 
 const SORT_OPTIONS: Option<CustomerSort>[] = [

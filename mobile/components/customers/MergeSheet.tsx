@@ -1,12 +1,14 @@
-import { sumBy } from '@freguesia/domain/arrays';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { MAX_NOTES_LENGTH } from '@freguesia/domain/limits';
+import { formatMoney } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
+import { calculateToReceiveCents, listReceivables } from '@freguesia/domain/sales/ledgerTotals';
 import { formatCount } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatBirthday } from '../../lib/customers/customerLabels';
+import { selectCustomerTotals } from '../../lib/customers/customerTotals';
 import { useCustomerMerge } from '../../lib/customers/useCustomerMerge';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { routes } from '../../lib/routes';
@@ -20,9 +22,12 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { CustomerNotes } from './CustomerNotes';
 
-function describeRecord({ phone }: Pick<Customer, 'phone'>, saleCount: number): string {
-  const salesText = saleCount === 0 ? 'sem compras' : formatCount(saleCount, 'compra', 'compras');
-  return `${phone ? formatPhone(phone) : 'Sem telefone'} · ${salesText}`;
+function describeRecord({ phone }: Pick<Customer, 'phone'>, sales: readonly Sale[]): string {
+  const { saleCount } = selectCustomerTotals(sales);
+  const toReceiveCents = calculateToReceiveCents(listReceivables(sales));
+  const salesText = saleCount === 0 ? 'Sem compras' : formatCount(saleCount, 'compra', 'compras');
+  const balanceText = toReceiveCents > 0 ? ` · deve ${formatMoney(toReceiveCents)}` : '';
+  return `${phone ? formatPhone(phone) : 'Sem telefone'}\n${salesText}${balanceText}`;
 }
 
 /** Previews the merge of two customers, and lets her choose whose name and phone remain. */
@@ -38,6 +43,7 @@ export function MergeSheet({ customerIds }: { customerIds: readonly [string, str
   }
 
   const { candidates, targetId, setTargetId, details, saveMerge } = merge;
+  const mergedSales = candidates.flatMap((candidate) => candidate.sales);
   const birthdayText = formatBirthday(details);
   const excessLength = (details.notes?.length ?? 0) - MAX_NOTES_LENGTH;
 
@@ -52,13 +58,13 @@ export function MergeSheet({ customerIds }: { customerIds: readonly [string, str
       subtitle="Escolha o nome que fica. Compras, pagamentos e lembretes dos dois continuam."
     >
       <RowGroup>
-        {candidates.map(({ customer, saleCount }) => (
+        {candidates.map(({ customer, sales }) => (
           <ListRow
             key={customer.id}
             role="radio"
             aria-checked={customer.id === targetId}
             title={customer.name}
-            subtitle={describeRecord(customer, saleCount)}
+            subtitle={describeRecord(customer, sales)}
             leading={<Avatar id={customer.id} name={customer.name} />}
             trailing={<CheckMark isChecked={customer.id === targetId} />}
             onPress={() => setTargetId(customer.id)}
@@ -72,10 +78,7 @@ export function MergeSheet({ customerIds }: { customerIds: readonly [string, str
         <View>
           <AppText variant="bodyStrong">{details.name}</AppText>
           <AppText variant="caption" color="muted">
-            {describeRecord(
-              details,
-              sumBy(candidates, (candidate) => candidate.saleCount),
-            )}
+            {describeRecord(details, mergedSales)}
           </AppText>
           {birthdayText !== null && <AppText variant="caption" color="muted">{`Aniversário: ${birthdayText}`}</AppText>}
         </View>

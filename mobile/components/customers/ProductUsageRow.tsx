@@ -10,38 +10,37 @@ import { formatDatePhrase } from '../../lib/ledger/instalmentLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import type { ProductUsage } from '../../lib/repurchase/repurchaseSelectors';
 import { routes } from '../../lib/routes';
-import { spacing, type Tone } from '../../lib/theme';
+import { spacing, type ColorName } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
 import { SaleLinePhoto } from '../ledger/SaleLinePhoto';
 import { RepurchaseIntervalSheet } from '../repurchase/RepurchaseIntervalSheet';
-import { Badge } from '../ui/Badge';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 function describePurchases({ purchaseCount, lastDate, lastPriceCents }: ProductUsage, today: CalendarDate): string {
   const lastPurchaseText = `${formatDatePhrase(lastDate, today)}, por ${formatMoney(lastPriceCents)}`;
   return purchaseCount === 1
     ? `1 vez, ${lastPurchaseText}`
-    : `${formatInteger(purchaseCount)} vezes, a última ${lastPurchaseText}`;
+    : `Comprou ${formatInteger(purchaseCount)} vezes\nÚltima ${lastPurchaseText}`;
 }
 
-function getRepurchaseBadge(
+function describeNextRepurchase(
   { dueDate, isDismissed }: ProductUsage,
   today: CalendarDate,
-): { label: string; tone?: Tone } {
-  if (isDismissed) return { label: 'Não usa mais' };
-  if (dueDate === null) return { label: 'Sem lembrete' };
-  return {
-    label:
-      dueDate < today ? `Repor desde ${formatShortDate(dueDate, today)}` : `Repor ${formatDatePhrase(dueDate, today)}`,
-    tone: isWithinLeadTime(dueDate, today) ? 'warning' : 'neutral',
-  };
+): { text: string; color: ColorName } {
+  if (isDismissed) return { text: 'Não usa mais', color: 'subtle' };
+  if (dueDate === null) return { text: 'Sem lembrete', color: 'subtle' };
+  const dateText = dueDate < today ? `desde ${formatShortDate(dueDate, today)}` : formatDatePhrase(dueDate, today);
+  return { text: `Repor ${dateText}`, color: isWithinLeadTime(dueDate, today) ? 'warning' : 'muted' };
 }
 
 export function ProductUsageRow({ customerId, usage }: { customerId: string; usage: ProductUsage }): ReactElement {
   const { openSheet } = useSheets();
   const today = useToday();
   const { productRef, name } = usage;
+  const nextRepurchase = describeNextRepurchase(usage, today);
 
   return (
     <>
@@ -52,7 +51,10 @@ export function ProductUsageRow({ customerId, usage }: { customerId: string; usa
         onPress={() => openSheet(<RepurchaseIntervalSheet customerId={customerId} productRef={productRef} />)}
       />
       <View style={styles.footer}>
-        <Badge {...getRepurchaseBadge(usage, today)} style={styles.badge} />
+        <Icon name="refresh-cw" size={13} color={nextRepurchase.color} />
+        <AppText variant="label" color={nextRepurchase.color} style={styles.nextRepurchase}>
+          {nextRepurchase.text}
+        </AppText>
         <Button
           size="small"
           variant="secondary"
@@ -69,10 +71,9 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: 14,
     paddingBottom: spacing.md,
   },
-  badge: { flexShrink: 1 },
+  nextRepurchase: { flex: 1 },
 });

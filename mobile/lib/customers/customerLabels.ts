@@ -13,7 +13,7 @@ export function formatBirthday({ birthDay, birthMonth, birthYear }: Birthday): s
   return birthYear === null ? dayText : `${dayText} de ${birthYear}`;
 }
 
-/** "aniversário em 8 de mar", "aniversário hoje · 42 anos", or null without a birthday. */
+/** "Aniversário em 8 de mar", "Aniversário hoje · 42 anos", or null without a birthday. */
 export function describeBirthday(birthday: Birthday, today: CalendarDate): string | null {
   const { year } = splitCalendarDate(today);
   const date = getBirthdayDate(birthday, year);
@@ -21,7 +21,7 @@ export function describeBirthday(birthday: Birthday, today: CalendarDate): strin
 
   const dayText = date === today ? 'hoje' : `em ${formatBirthday({ ...birthday, birthYear: null })}`;
   const age = calculateAgeInYear(birthday, date <= today ? year : year - 1);
-  return age === null ? `aniversário ${dayText}` : `aniversário ${dayText} · ${formatCount(age, 'ano', 'anos')}`;
+  return age === null ? `Aniversário ${dayText}` : `Aniversário ${dayText} · ${formatCount(age, 'ano', 'anos')}`;
 }
 
 /** Returns a row's second line: her last purchase, unless the search, filter or sort is about something else. */

@@ -21,6 +21,7 @@ export interface CustomerProfile {
   balance: CustomerBalance;
   nextRepurchaseDate: CalendarDate | null;
   history: ListGroup<HistoryEntry>[];
+  /** Most bought first, then by latest purchase. */
   productUsages: readonly ProductUsage[];
   likelyDuplicate: Customer | null;
 }
@@ -43,7 +44,9 @@ export function buildCustomerProfile(
     balance: selectCustomerBalance(sales, today),
     nextRepurchaseDate: findNextRepurchaseDate(collections, catalog, customer.id, today),
     history: selectHistoryByMonth(sales),
-    productUsages: selectProductUsages(collections, catalog, customer.id),
+    productUsages: [...selectProductUsages(collections, catalog, customer.id)].sort(
+      (left, right) => right.purchaseCount - left.purchaseCount,
+    ),
     likelyDuplicate: findLikelyDuplicate(collections, customer),
   };
 }

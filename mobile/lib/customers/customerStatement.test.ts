@@ -31,9 +31,9 @@ test('buildStatement lists what she bought, paid and owes, and nothing else', ()
 
   assert.deepEqual(buildText([sale, openingBalance]).split('\n\n'), [
     'Oi, Ana! Aqui está o seu extrato até 12/01/2027.',
+    '*Falta pagar: R$ 75,00*\nVenceu em 05/01/2027: R$ 25,00\nVence em 20/01/2027: R$ 50,00',
     '*Compras*\nSaldo anterior: R$ 25,00\n20/12/2026 · 2 × Batom: R$ 80,00\nTotal: R$ 105,00',
     '*Pagamentos*\n20/12/2026: R$ 30,00',
-    '*Falta pagar: R$ 75,00*\nVenceu em 05/01/2027: R$ 25,00\nVence em 20/01/2027: R$ 50,00',
     'Qualquer dúvida, é só me chamar.\nMárcia',
   ]);
 });

@@ -80,9 +80,9 @@ function formatBalance(sales: readonly Sale[], today: CalendarDate): string {
 export function buildStatement(sales: readonly Sale[], { customerName, sellerName, today }: StatementOptions): string {
   return [
     `${formatGreeting(customerName)} Aqui está o seu extrato até ${formatNumericDate(today)}.`,
+    formatBalance(sales, today),
     formatSection('Compras', sales.map(buildPurchaseItem).reverse()),
     formatSection('Pagamentos', listPaymentItems(sales)),
-    formatBalance(sales, today),
     `Qualquer dúvida, é só me chamar.\n${sellerName}`,
   ]
     .filter(Boolean)

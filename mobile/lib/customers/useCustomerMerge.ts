@@ -1,5 +1,6 @@
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import { useState } from 'react';
 import { useCatalog } from '../account/dataHooks';
 import { useSyncState } from '../account/syncHooks';
@@ -8,11 +9,10 @@ import { findLiveDocument } from '../selectors/liveDocuments';
 import { selectCustomerSales } from '../selectors/saleSelectors';
 import type { CustomerDetails } from './customerFormSchema';
 import { buildMergeMutations, mergeCustomerDetails } from './customerMerge';
-import { selectCustomerTotals } from './customerTotals';
 
 interface MergeCandidate {
   customer: Customer;
-  saleCount: number;
+  sales: readonly Sale[];
 }
 
 interface CustomerMerge {
@@ -28,11 +28,8 @@ interface CustomerMerge {
 function listCandidates(collections: Collections, customerIds: readonly string[]): MergeCandidate[] {
   return customerIds
     .flatMap((customerId) => findLiveDocument(collections.customers, customerId) ?? [])
-    .map((customer) => ({
-      customer,
-      saleCount: selectCustomerTotals(selectCustomerSales(collections, customer.id)).saleCount,
-    }))
-    .sort((left, right) => right.saleCount - left.saleCount);
+    .map((customer) => ({ customer, sales: selectCustomerSales(collections, customer.id) }))
+    .sort((left, right) => right.sales.length - left.sales.length);
 }
 
 /** Returns null when another phone has deleted or merged either customer. */
