@@ -46,7 +46,7 @@ test('a partial payment and three marked instalments close the sale', async ({ p
 
   await expect(page.getByText('Tudo pago')).toBeVisible();
   await expect
-    .poll(() => readServerDocument(accountId, 'sales', 'sale-1'))
+    .poll(() => readServerDocument(`accounts/${accountId}/sales/sale-1`))
     .toMatchObject({ payments: [2000, 1334, 3333, 3333].map((amountCents) => ({ amountCents })) });
 });
 
@@ -69,7 +69,7 @@ test('R$ 150 from a debtor pays three sales, oldest due date first', async ({ pa
   await page.getByRole('button', { name: 'Confirmar R$ 150,00' }).click();
 
   await expect
-    .poll(() => Promise.all(sales.map(({ id }) => readServerDocument(accountId, 'sales', id))))
+    .poll(() => Promise.all(sales.map(({ id }) => readServerDocument(`accounts/${accountId}/sales/${id}`))))
     .toMatchObject([3000, 6000, 6000].map((amountCents) => ({ payments: [{ amountCents, method: 'cash' }] })));
 });
 
@@ -95,7 +95,7 @@ test('an instalment marked on two phones is counted once', async ({ page, contex
   const { accountId } = await openApp(buildAccount([createInstalmentSale()]), { path: '/sales/sale-1' });
   const secondPage = await createPage();
   await openSignedIn(secondPage, accountId, { path: '/sales/sale-1' });
-  const readSale = () => readServerDocument(accountId, 'sales', 'sale-1');
+  const readSale = () => readServerDocument(`accounts/${accountId}/sales/sale-1`);
   await expect(page.getByRole('checkbox')).toHaveCount(3);
 
   await context.setOffline(true);
@@ -119,6 +119,6 @@ test('deleting a converted sale states its amount and deletes its order too', as
   await expect(page.getByRole('alertdialog')).toContainText('R$ 100,00, sai do total a receber');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Excluir' }).click();
 
-  await expect.poll(() => readServerDocument(accountId, 'sales', 'order-1')).toMatchObject({ deleted: true });
-  expect(await readServerDocument(accountId, 'orders', 'order-1')).toMatchObject({ deleted: true });
+  await expect.poll(() => readServerDocument(`accounts/${accountId}/sales/order-1`)).toMatchObject({ deleted: true });
+  expect(await readServerDocument(`accounts/${accountId}/orders/order-1`)).toMatchObject({ deleted: true });
 });
