@@ -1,4 +1,5 @@
 import type { Customer } from '@freguesia/domain/documents/customer';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import { MAX_NOTES_LENGTH } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
