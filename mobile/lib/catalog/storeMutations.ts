@@ -1,18 +1,50 @@
+import { splitIntoChunks } from '@freguesia/domain/arrays';
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import type { StoreItemFields } from '@freguesia/domain/documents/catalog';
+import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
+import type { Write } from '@freguesia/domain/writes/write';
 import { buildAccountWrite } from '../account/accountWrites';
 import type { MutationDraft } from '../sync/syncState';
+import { formatProductCount } from './productLabels';
 
-export function buildStoreItemMutation(
-  product: CatalogProduct,
-  fields: Partial<StoreItemFields>,
-  storeVersion: string,
-): MutationDraft {
+/** One write of each mutation sets `storeVersion`. */
+const MAX_PRODUCTS_PER_MUTATION = MAX_WRITES_PER_MUTATION - 1;
+
+export function buildStoreItemWrite(productRef: string, fields: Partial<StoreItemFields>): Write {
+  return { type: 'merge', collection: 'storeItems', documentId: productRef, fields };
+}
+
+export function buildVisibilityMutations(
+  products: readonly CatalogProduct[],
+  inStore: boolean,
+  createId: () => string,
+): MutationDraft[] {
+  return splitIntoChunks(products, MAX_PRODUCTS_PER_MUTATION).map((chunk) => {
+    const subject = chunk.length === 1 ? chunk[0]?.name : formatProductCount(chunk.length);
+    return {
+      description: `${inStore ? 'Colocar na loja' : 'Tirar da loja'}: ${subject}`,
+      writes: [
+        ...chunk.map(({ productRef }) => buildStoreItemWrite(productRef, { inStore })),
+        buildAccountWrite({ storeVersion: createId() }),
+      ],
+    };
+  });
+}
+
+/** A `priceCents` equal to the list price clears the override, so that the product follows later list prices. */
+export function buildPriceMutation(product: CatalogProduct, priceCents: number, storeVersion: string): MutationDraft {
+  const priceOverrideCents = priceCents === product.listPriceCents ? null : priceCents;
   return {
-    description: `${product.name} na loja`,
-    writes: [
-      { type: 'merge', collection: 'storeItems', documentId: product.productRef, fields },
-      buildAccountWrite({ storeVersion }),
-    ],
+    description: `Preço de ${product.name}`,
+    writes: [buildStoreItemWrite(product.productRef, { priceOverrideCents }), buildAccountWrite({ storeVersion })],
   };
+}
+
+/** A null `repurchaseDays` restores a network product's own figure, and ends an own product's reminders. */
+export function buildRepurchaseDaysMutation(product: CatalogProduct, repurchaseDays: number | null): MutationDraft {
+  const write: Write =
+    product.networkId === null
+      ? { type: 'merge', collection: 'ownProducts', documentId: product.productRef, fields: { repurchaseDays } }
+      : buildStoreItemWrite(product.productRef, { repurchaseDaysOverride: repurchaseDays });
+  return { description: `Duração de ${product.name}`, writes: [write] };
 }

@@ -1,0 +1,89 @@
+import { formatInteger } from '@freguesia/domain/text';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCatalog } from '../../lib/account/dataHooks';
+import { useSyncState } from '../../lib/account/syncHooks';
+import {
+  hasActiveFilter,
+  listVisibleProducts,
+  NO_FILTERS,
+  selectSegmentEntries,
+  type CatalogListOptions,
+} from '../../lib/catalog/catalogList';
+import type { CatalogList } from '../../lib/catalog/useCatalogList';
+import { routes } from '../../lib/routes';
+import { Button } from '../ui/Button';
+import { EmptyState, NoResultsState } from '../ui/EmptyState';
+import { ProductGridSkeleton } from './ProductGridSkeleton';
+
+function openProductForm(): void {
+  router.navigate(routes.newProduct);
+}
+
+export function CatalogEmptyState({ list }: { list: CatalogList }): ReactElement {
+  const { appliedOptions, hasLinkedNetwork } = list;
+  const segmentEntries = selectSegmentEntries(useCatalog())[appliedOptions.segment];
+  const isLoading = useSyncState((state) => state.loadingNetworkIds.length > 0);
+
+  if (segmentEntries.length > 0) return <NoMatchState list={list} />;
+  if (appliedOptions.segment === 'own') {
+    return (
+      <EmptyState
+        icon="gift"
+        title="Venda o que quiser"
+        message="Cadastre produtos de qualquer marca, kits ou o que você mesma faz."
+      >
+        <Button icon="plus" label="Cadastrar produto" onPress={openProductForm} />
+      </EmptyState>
+    );
+  }
+  if (isLoading) return <ProductGridSkeleton />;
+  return (
+    <EmptyState
+      icon="book-open"
+      title={hasLinkedNetwork ? 'Ainda sem produtos' : 'O que você revende?'}
+      message={
+        hasLinkedNetwork
+          ? 'As marcas que você escolheu estão sem produtos no momento.'
+          : 'Escolha suas marcas e veja os produtos aqui, com foto e preço.'
+      }
+    >
+      <Button label="Escolher marcas" onPress={() => router.navigate(routes.networks)} />
+      <Button variant="link" label="Cadastrar um produto meu" onPress={openProductForm} />
+    </EmptyState>
+  );
+}
+
+/** Offers the most likely way out: clearing the filters, the other segment's matches, or a new product. */
+function NoMatchState({ list: { appliedOptions, changeOptions } }: { list: CatalogList }): ReactElement {
+  const catalog = useCatalog();
+  if (hasActiveFilter(appliedOptions)) {
+    return (
+      <EmptyState
+        icon="filter"
+        tone="neutral"
+        title="Nada com esses filtros"
+        message="Limpe os filtros para ver mais produtos."
+      >
+        <Button variant="secondary" label="Limpar filtros" onPress={() => changeOptions(NO_FILTERS)} />
+      </EmptyState>
+    );
+  }
+
+  const isOwnSegment = appliedOptions.segment === 'own';
+  const otherOptions: CatalogListOptions = { ...appliedOptions, segment: isOwnSegment ? 'network' : 'own' };
+  const otherMatchCount = listVisibleProducts(catalog, otherOptions).length;
+  return (
+    <NoResultsState>
+      {otherMatchCount > 0 ? (
+        <Button
+          variant="secondary"
+          label={`Ver ${formatInteger(otherMatchCount)} em ${isOwnSegment ? 'Marcas' : 'Meus produtos'}`}
+          onPress={() => changeOptions(otherOptions)}
+        />
+      ) : (
+        <Button variant="secondary" label="Cadastrar produto" onPress={openProductForm} />
+      )}
+    </NoResultsState>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { describeMargin } from '../../lib/catalog/productLabels';
+import { positiveMoneyField } from '../../lib/forms/fieldSchemas';
+import { Notice } from '../ui/Notice';
+
+interface MarginPreviewProps {
+  priceText: string;
+  costCents: number | null;
+}
+
+/** The profit or loss at the price being typed. It shows nothing without a valid price and a cost. */
+export function MarginPreview({ priceText, costCents }: MarginPreviewProps): ReactElement | null {
+  const priceCents = positiveMoneyField.safeParse(priceText).data;
+  if (priceCents === undefined || costCents === null) return null;
+  const { label, value, color } = describeMargin(priceCents, costCents);
+  return (
+    <Notice
+      tone={color}
+      icon={color === 'danger' ? 'trending-down' : 'trending-up'}
+      message={`${label} · ${value} por unidade`}
+    />
+  );
+}

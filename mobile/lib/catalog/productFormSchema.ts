@@ -1,0 +1,35 @@
+import { MAX_BRAND_LENGTH, MAX_CATEGORY_LENGTH, MAX_PRODUCT_NAME_LENGTH } from '@freguesia/domain/limits';
+import { formatAmount } from '@freguesia/domain/money';
+import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
+import { z } from 'zod';
+import { createTextField, makeFieldOptional, moneyField, positiveMoneyField } from '../forms/fieldSchemas';
+import { intervalFormSchema } from '../repurchase/intervalForm';
+
+export const productFormSchema = z.object({
+  name: createTextField(MAX_PRODUCT_NAME_LENGTH, 'Digite o nome do produto.'),
+  priceCents: positiveMoneyField,
+  costCents: makeFieldOptional(moneyField),
+  brand: makeFieldOptional(createTextField(MAX_BRAND_LENGTH)),
+  category: makeFieldOptional(createTextField(MAX_CATEGORY_LENGTH)),
+  repurchaseDays: makeFieldOptional(intervalFormSchema.shape.intervalDays),
+  inStore: z.boolean(),
+});
+
+export type ProductFormValues = z.input<typeof productFormSchema>;
+export type ProductDetails = z.output<typeof productFormSchema>;
+
+/** A null `product` gives the form of a new one. */
+export function buildProductFormValues(product: CatalogProduct | null): ProductFormValues {
+  if (!product) {
+    return { name: '', priceCents: '', costCents: '', brand: '', category: '', repurchaseDays: '', inStore: true };
+  }
+  return {
+    name: product.name,
+    priceCents: formatAmount(product.listPriceCents),
+    costCents: product.costCents === null ? '' : formatAmount(product.costCents),
+    brand: product.brand ?? '',
+    category: product.category ?? '',
+    repurchaseDays: String(product.repurchaseDays ?? ''),
+    inStore: product.inStore,
+  };
+}
