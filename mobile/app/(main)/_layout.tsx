@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AlertScheduler } from '../../components/alerts/AlertScheduler';
+import { PhotoSyncRunner } from '../../components/catalog/PhotoSyncRunner';
 import { NewOrderNotifier } from '../../components/orders/NewOrderNotifier';
 import { FORM_SCREEN_OPTIONS, STACK_OPTIONS } from '../../components/shell/stackOptions';
 
@@ -16,6 +17,7 @@ export default function MainLayout(): ReactElement {
       </Stack>
       <NewOrderNotifier />
       <AlertScheduler />
+      <PhotoSyncRunner />
     </>
   );
 }

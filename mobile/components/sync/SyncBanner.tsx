@@ -5,10 +5,11 @@ import { useIsOnline, useSyncState } from '../../lib/account/syncHooks';
 import { routes } from '../../lib/routes';
 import { Notice } from '../ui/Notice';
 
-/** Shows failed writes, full storage or being offline, and nothing otherwise. It goes under a screen's title. */
+/** Shows failed writes, full storage, unreadable records or being offline. It goes under a screen's title. */
 export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const hasStorageError = useSyncState((state) => state.hasStorageError);
+  const invalidCount = useSyncState((state) => state.invalidDocumentPaths.length);
   const unsentMutations = useSyncState((state) => state.unsentMutations);
   const failedCount = unsentMutations.filter((mutation) => mutation.failure).length;
 
@@ -29,6 +30,16 @@ export function SyncBanner(): ReactElement | null {
         tone="warning"
         icon="hard-drive"
         message="O celular está sem espaço. Libere espaço para continuar anotando."
+      />
+    );
+  }
+  if (invalidCount > 0) {
+    const countText = formatCount(invalidCount, 'registro não abriu', 'registros não abriram');
+    return (
+      <Notice
+        tone="warning"
+        icon="alert-triangle"
+        message={`${countText}, e os totais podem estar incompletos. Atualize o aplicativo.`}
       />
     );
   }

@@ -27,6 +27,8 @@ export function describeMutationFailure({ errorCode, details }: MutationFailure)
       return 'Algum valor não confere ou passa do limite. Confira os dados.';
     case 'permissionDenied':
       return 'Sua conta não tinha permissão para salvar isso.';
+    case 'unreadableMutation':
+      return 'O celular não conseguiu ler essa alteração. Confira suas últimas anotações e refaça a que faltar.';
     case 'storageFailed':
       return 'Não foi possível salvar no celular. Libere espaço e tente de novo.';
     default:

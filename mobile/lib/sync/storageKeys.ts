@@ -7,7 +7,7 @@ function buildAccountPrefix(accountId: string): string {
   return `sync/${accountId}/`;
 }
 
-export function buildKeyPrefix(accountId: string, section: 'cache' | 'queue'): string {
+export function buildKeyPrefix(accountId: string, section: 'cache' | 'queue' | 'photos'): string {
   return `${buildAccountPrefix(accountId)}v${STORAGE_FORMAT_VERSION}/${section}/`;
 }
 
