@@ -16,7 +16,6 @@ import { SaleLinePhoto } from '../ledger/SaleLinePhoto';
 import { RepurchaseIntervalSheet } from '../repurchase/RepurchaseIntervalSheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 function describePurchases({ purchaseCount, lastDate, lastPriceCents }: ProductUsage, today: CalendarDate): string {
@@ -51,7 +50,6 @@ export function ProductUsageRow({ customerId, usage }: { customerId: string; usa
         onPress={() => openSheet(<RepurchaseIntervalSheet customerId={customerId} productRef={productRef} />)}
       />
       <View style={styles.footer}>
-        <Icon name="refresh-cw" size={13} color={nextRepurchase.color} />
         <AppText variant="label" color={nextRepurchase.color} style={styles.nextRepurchase}>
           {nextRepurchase.text}
         </AppText>
@@ -71,7 +69,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingHorizontal: 14,
     paddingBottom: spacing.md,
   },
