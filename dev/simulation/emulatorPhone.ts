@@ -23,7 +23,7 @@ export interface EmulatorPhone {
 /** Starts an engine that ends with the test, and resolves once it is ready. Pass a stopped phone to restart it. */
 export async function startEmulatorPhone(
   context: TestContext,
-  backend: Pick<SimulationBackend, 'accountId' | 'createNetwork'>,
+  backend: SimulationBackend,
   device: Partial<Pick<EmulatorPhone, 'network' | 'storage'>> = {},
 ): Promise<EmulatorPhone> {
   const { network = await backend.createNetwork(), storage = createMemoryStorage() } = device;

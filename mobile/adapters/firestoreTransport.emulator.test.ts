@@ -7,7 +7,7 @@ import { createEmulatorNetwork } from '@freguesia/dev/simulation/emulatorNetwork
 import { startEmulatorPhone } from '@freguesia/dev/simulation/emulatorPhone';
 import { buildDeleteDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/simulation/mutationDrafts';
 import { INITIAL_ACCOUNT_DATA } from '@freguesia/dev/simulation/simulationBackend';
-import { getPaidCents, listQueueStatuses, recordValues } from '@freguesia/dev/simulation/syncObservers';
+import { getPaidCents, listQueueStatuses } from '@freguesia/dev/simulation/syncObservers';
 import { seedAccount } from '@freguesia/dev/testing/seedAccount';
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import {
@@ -65,16 +65,24 @@ test('listen delivers an order that was placed during an outage', async (context
   assert.deepEqual(sync.store.getState().collections.orders.get(id), { id, ...fields });
 });
 
-test('listen delivers an account that is created after the first sync', async (context) => {
+// It has no other listener: the emulator can send their snapshots ahead of the creation, which the SDK then ignores.
+test('listen delivers a missing account, and then its creation', async (context) => {
   const accountId = randomUUID();
-  const createNetwork = () => createEmulatorNetwork(context, accountId);
-  const { sync } = await startEmulatorPhone(context, { accountId, createNetwork });
-  const statuses = recordValues(sync, getAccountStatus);
+  const transport = (await createEmulatorNetwork(context, accountId)).createTransport();
+  const documentCounts = new Set<number>();
+  const unsubscribe = transport.listen({
+    collection: 'account',
+    sinceMicros: 0,
+    onDocuments: (documents) => documentCounts.add(documents.length),
+    onError: (error) => context.diagnostic(String(error)),
+  });
+  await waitUntil(() => documentCounts.size === 1);
 
-  await seedAccount({ ...INITIAL_ACCOUNT_DATA, customers: [], sales: [], orders: [] }, { accountId });
-  await waitUntil(() => statuses.size > 1);
+  await seedAccount(INITIAL_ACCOUNT_DATA, { accountId });
+  await waitUntil(() => documentCounts.size === 2);
+  unsubscribe();
 
-  assert.deepEqual([...statuses], [undefined, 'active']);
+  assert.deepEqual([...documentCounts], [0, 1]);
 });
 
 test('a mutation of 100 writes passes the rules', async (context) => {
