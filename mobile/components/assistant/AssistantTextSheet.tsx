@@ -22,17 +22,18 @@ export function AssistantTextSheet({ title, request, recipient, children }: Assi
   const requestAssistance = useAssistant();
   const { result, retry } = useRequestOnMount(() => requestAssistance(request));
   const [editedText, setEditedText] = useState<string | null>(null);
+  const text = result && 'text' in result ? (editedText ?? result.text) : null;
 
   return (
     <Sheet
       title={title}
-      subtitle="A assistente pode errar. Leia e ajuste antes de enviar."
+      subtitle={text === null ? undefined : 'A assistente pode errar. Leia e ajuste antes de enviar.'}
       hasChanges={editedText !== null}
     >
       {!result && <AssistantLoading />}
       {result && 'errorCode' in result && <AssistantFailure errorCode={result.errorCode} onRetry={retry} />}
-      {result && 'text' in result && (
-        <MessageEditor recipient={recipient} text={editedText ?? result.text} onChangeText={setEditedText}>
+      {text !== null && (
+        <MessageEditor recipient={recipient} text={text} onChangeText={setEditedText}>
           {children}
         </MessageEditor>
       )}

@@ -38,7 +38,7 @@ export function ConsentSheet(): ReactElement {
       <RowGroup>
         <ListRow
           title="O que é enviado"
-          subtitle="O primeiro nome da cliente, o que ela comprou e os nomes dos seus produtos."
+          subtitle="O primeiro nome da cliente, o que ela comprou e os nomes dos produtos, como você anotou."
           leading={<IconCircle icon="send" tone="accent" />}
         />
         <ListRow

@@ -14,12 +14,14 @@ const LABEL_COLORS = {
   mutedLink: 'muted',
 } as const satisfies Record<string, ColorName>;
 
+const LABEL_VARIANTS = { large: 'button', medium: 'bodyStrong', small: 'smallButton' } as const;
+
 export interface ButtonProps {
   label: string;
   /** A returned promise shows a spinner until it settles. */
   onPress: PressHandler;
   variant?: keyof typeof LABEL_COLORS;
-  size?: 'large' | 'medium' | 'small';
+  size?: keyof typeof LABEL_VARIANTS;
   icon?: IconName;
   disabled?: boolean;
   isBusy?: boolean;
@@ -57,7 +59,7 @@ export function Button({
           ) : (
             icon && <Icon name={icon} size={isSmall ? 15 : 18} color={color} />
           )}
-          <AppText variant={isSmall ? 'smallButton' : 'button'} color={color} align="center">
+          <AppText variant={LABEL_VARIANTS[size]} color={color} align="center">
             {label}
           </AppText>
         </>
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   large: { minHeight: sizes.button, paddingHorizontal: 20 },
-  medium: { minHeight: 46, paddingHorizontal: 14 },
+  medium: { minHeight: 46, paddingHorizontal: spacing.md, gap: 6 },
   small: { minHeight: 36, paddingHorizontal: 14, gap: 6 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.buttonBorder },
