@@ -47,9 +47,14 @@ beforeEach(() => {
 });
 
 describe('Today', () => {
-  test('acceptance 1: a new account has nothing pending on Today', async () => {
+  test('acceptance 1: a new account has nothing pending on Today, and no customers', async () => {
     await renderApp({ scenario: 'empty' });
     expect(screen.getByText('Nada pendente hoje')).toBeOnTheScreen();
+
+    await userEvent.press(screen.getByText('Clientes'));
+    await flushUpdates();
+
+    expect(screen.getByText('Sua freguesia começa aqui')).toBeOnTheScreen();
   });
 
   test.each([
@@ -228,6 +233,25 @@ describe('alerts', () => {
     await renderAccount(BIRTHDAY_DATA, { permissions: { notifications: 'denied' } });
 
     expect(screen.getByText('Faz 34 anos')).toBeOnTheScreen();
+  });
+
+  test("Profile's banner opens the system's settings when the permission is denied", async () => {
+    const app = await renderAccount({}, { route: '/profile', permissions: { notifications: 'denied' } });
+
+    await pressButton('Ativar');
+
+    expect(app.deviceCalls).toContain('openSystemSettings');
+  });
+
+  test('switching a kind off in Profile cancels its alerts', async () => {
+    const app = await renderAccount({ ...BIRTHDAY_DATA, ...INSTALMENT_DATA }, { route: '/profile' });
+    await advanceTimers(ALERT_DEBOUNCE_MS);
+
+    await userEvent.press(screen.getByRole('switch', { name: /^Parcelas/ }));
+    await flushUpdates();
+    await advanceTimers(ALERT_DEBOUNCE_MS);
+
+    expect(app.listScheduledNotifications()).toMatchObject([{ title: 'Dia de dar parabéns' }]);
   });
 
   test('a tap that starts the app opens the record', async () => {

@@ -5,6 +5,7 @@ import { useStoreUrl } from '../../lib/account/dataHooks';
 import { buildReminderMessage } from '../../lib/repurchase/reminderMessage';
 import type { RepurchaseCard } from '../../lib/repurchase/repurchaseCards';
 import { useRepurchaseActions } from '../../lib/repurchase/useRepurchaseActions';
+import { AssistantWriteButton } from '../assistant/AssistantWriteButton';
 import { MessageSheet } from '../messages/MessageSheet';
 
 export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement {
@@ -18,6 +19,7 @@ export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement 
       recipient={customer}
       initialText={buildReminderMessage(card, storeUrl)}
       footnote={`Se não comprar, lembramos você de novo ${returnText}.`}
+      renderTextAction={(replaceText) => <AssistantWriteButton customerId={customer.id} onText={replaceText} />}
       onSent={() => recordReminder(card)}
     />
   );
