@@ -183,3 +183,16 @@ test('address book states', async ({ app, page }) => {
   await pressButton(page, 'Trazer da agenda');
   await app.capture('customers/import-loading');
 });
+
+test('long history', async ({ app, page }) => {
+  await app.open('/customers', { scenario: 'usual' });
+  await pressButton(page, 'Ordenar');
+  await page.getByRole('radio', { name: 'Compra mais recente' }).click();
+  await app.capture('customers/list-by-latest-purchase');
+  await pressButton(page, 'Ordenar');
+  await page.getByRole('radio', { name: 'Quem mais comprou' }).click();
+  await page.getByRole('button', { name: 'Já comprou' }).first().click();
+  await page.getByRole('radio', { name: 'Histórico' }).hover();
+  await page.mouse.wheel(0, 20_000);
+  await app.capture('customers/profile-long-history');
+});

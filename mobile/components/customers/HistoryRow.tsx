@@ -1,4 +1,5 @@
-import { formatDayLabel } from '@freguesia/domain/dateFormat';
+import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
+import { formatDayAndMonth } from '@freguesia/domain/dateFormat';
 import { DOWN_PAYMENT_INSTALMENT_NUMBER, type Sale } from '@freguesia/domain/documents/sale';
 import { getInstalmentStatus, listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
 import { router } from 'expo-router';
@@ -20,8 +21,14 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   return entry.kind === 'sale' ? <PurchaseRow sale={entry.sale} /> : <PaymentRow entry={entry} />;
 }
 
+/** Omits the year, which the month's heading has. */
+function formatEntryDate(date: CalendarDate): string {
+  const { day, month } = splitCalendarDate(date);
+  return formatDayAndMonth(day, month);
+}
+
 function PurchaseRow({ sale }: { sale: Sale }): ReactElement {
-  const dateText = formatDayLabel(sale.date, useToday());
+  const dateText = formatEntryDate(sale.date);
 
   return (
     <ListRow
@@ -53,13 +60,12 @@ function InstalmentProgressBadge({ sale }: { sale: Sale }): ReactElement {
 }
 
 function PaymentRow({ entry: { sale, date, amountCents, method } }: { entry: PaymentEntry }): ReactElement {
-  const today = useToday();
-  const dateText = formatDayLabel(date, today);
+  const dateText = formatEntryDate(date);
 
   return (
     <ListRow
       title={`Pagou ${PAYMENT_METHOD_PHRASES[method]}`}
-      subtitle={date === sale.date ? dateText : `${dateText} · ${formatSaleTitle(sale, today).toLowerCase()}`}
+      subtitle={date === sale.date ? dateText : `${dateText} · ${formatSaleTitle(sale, date).toLowerCase()}`}
       leading={<IconCircle icon="arrow-down-left" tone="accent" size={44} isSquare />}
       trailing={<MoneyText amountCents={amountCents} prefix="+ " color="accent" />}
       onPress={() => router.navigate(routes.sale(sale.id))}
