@@ -58,7 +58,8 @@ export function buildAppConfig({ name, applicationId, scheme }: AppIdentity): Ex
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((permission) => `android.permission.${permission}`),
     },
     plugins: [
-      'expo-router',
+      // By default a release also opens a list of its route files, at /_sitemap.
+      ['expo-router', { sitemap: false }],
       [
         '@react-native-community/datetimepicker',
         { android: { datePicker: { colorAccent: { light: colors.accent } } } },
