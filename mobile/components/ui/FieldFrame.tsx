@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../lib/overlays/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../../lib/theme';
 import { AppText } from './AppText';
 
@@ -44,8 +45,9 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <AppText variant="label" color="danger" role="alert" aria-live="polite">
+    <AppText variant="label" color="danger" role="alert">
       {message}
     </AppText>
   );

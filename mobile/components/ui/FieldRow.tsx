@@ -1,12 +1,13 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../lib/theme';
+import { useTextScale } from '../../lib/useTextScale';
 
 const MIN_FIELD_WIDTH = 136;
 
 /** Two fields side by side, or one above the other when large text leaves no room. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const cellStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useTextScale() };
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
+import { useAnnouncement } from '../../lib/overlays/useAnnouncement';
 import { spacing } from '../../lib/theme';
 import { GroupedList, type GroupedListProps } from './GroupedList';
 import { IconButton } from './IconButton';
@@ -29,6 +30,7 @@ export function ListSheet<Item>({
   const { closeSheet } = useCurrentSheet();
   const insets = useSafeAreaInsets();
   const renderScrollComponent = useBottomSheetScrollableCreator();
+  useAnnouncement(title);
   return (
     <SheetFrame isFullHeight>
       <View style={styles.header}>

@@ -1,5 +1,5 @@
 import { formatMoney } from '@freguesia/domain/money';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -16,11 +16,29 @@ export function MoneyText({
   style,
   ...props
 }: MoneyTextProps): ReactElement {
+  const text = prefix + formatMoney(amountCents);
+  // `adjustsFontSizeToFit` also shrinks some texts that fit, so it is set only after the text has wrapped.
+  const [wrappedText, setWrappedText] = useState<string | null>(null);
+  const isTooWide = wrappedText === text;
+
   return (
-    <AppText variant={variant} numberOfLines={1} adjustsFontSizeToFit {...props} style={[styles.amount, style]}>
-      {prefix + formatMoney(amountCents)}
+    <AppText
+      variant={variant}
+      numberOfLines={isTooWide ? 1 : undefined}
+      adjustsFontSizeToFit={isTooWide}
+      onTextLayout={({ nativeEvent }) => {
+        if (nativeEvent.lines.length > 1) setWrappedText(text);
+      }}
+      {...props}
+      style={[styles.amount, isTooWide && styles.shrinking, style]}
+    >
+      {text}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({ amount: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'] },
+  // When layout rounds the box below a fixed `lineHeight`, no font size fits and the text shrinks to 4 points.
+  shrinking: { lineHeight: undefined },
+});

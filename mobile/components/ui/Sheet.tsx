@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../lib/overlays/useAnnouncement';
 import { spacing } from '../../lib/theme';
 import { ScreenTitle } from './ScreenTitle';
 import { SheetFrame } from './SheetFrame';
@@ -17,6 +18,7 @@ interface SheetProps {
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. Open it with `openSheet`. */
 export function Sheet({ title, subtitle, hasChanges, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <SheetFrame hasChanges={hasChanges}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCARD_CHANGES_REQUEST } from '../../lib/forms/useLeaveGuard';
@@ -8,6 +8,7 @@ import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { useServices } from '../../lib/servicesContext';
 import { colors, radii, spacing } from '../../lib/theme';
 import { useAndroidBack } from '../../lib/useAndroidBack';
+import { Touchable } from './Touchable';
 
 export const SHEET_ANIMATION_MS = 220;
 
@@ -43,12 +44,7 @@ export function SheetFrame({ isFullHeight, hasChanges, children }: SheetFramePro
   return (
     <>
       <Animated.View style={[styles.backdrop, backdropStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Voltar para a tela"
-          onPress={dismissSheet}
-          style={StyleSheet.absoluteFill}
-        />
+        <Touchable aria-label="Voltar para a tela" onPress={dismissSheet} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

@@ -84,8 +84,14 @@ function SheetLayer({ entry: { id, element, isClosing }, isTop, setEntries }: Sh
     return () => clearTimeout(timeoutId);
   }, [id, isClosing, setEntries]);
 
+  // A flattened layer would let taps through, and its native views would be reattached when it hides or closes.
   return (
-    <View role="dialog" aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+    <View
+      collapsable={false}
+      role="dialog"
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+    >
       <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
     </View>
   );

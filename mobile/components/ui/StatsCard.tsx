@@ -2,6 +2,7 @@ import { sumBy } from '@freguesia/domain/arrays';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing, type ColorName } from '../../lib/theme';
+import { useTextScale } from '../../lib/useTextScale';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -17,11 +18,12 @@ const VALUE_CHARACTER_WIDTH = 8.8;
 
 /** Returns whether `stats` fit side by side in a card, at this screen width and text size. */
 export function useStatsFitInRow(stats: readonly Stat[]): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const textWidth = sumBy(stats, ({ label, value }) =>
     Math.max(label.length * LABEL_CHARACTER_WIDTH, value.length * VALUE_CHARACTER_WIDTH),
   );
-  return textWidth * fontScale + stats.length * spacing.lg <= width - 2 * spacing.lg;
+  return textWidth * textScale + stats.length * spacing.lg <= width - 2 * spacing.lg;
 }
 
 /** Two or three figures in columns, or one per line when the columns would cut them. */

@@ -7,7 +7,7 @@ export type PressHandler = () => unknown;
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode | ((isPending: boolean) => ReactNode);
+  children?: ReactNode | ((isPending: boolean) => ReactNode);
 }
 
 /** A local save ends sooner, so it shows no spinner. */
