@@ -12,6 +12,14 @@ async function pickPhoto(page: Page) {
   await page.getByRole('button', { name: 'Remover foto' }).waitFor();
 }
 
+async function linkNetwork(page: Page) {
+  await pressButton(page, 'Escolher marcas');
+  await pressButton(page, /Aurora/);
+  await page.getByRole('textbox').fill('30');
+  await pressButton(page, 'Adicionar marca');
+  await pressButton(page, 'Voltar');
+}
+
 test('catalog grid', async ({ app, page }) => {
   await app.open('/catalog');
   await app.capture('catalog/grid');
@@ -30,6 +38,9 @@ test('catalog grid', async ({ app, page }) => {
 
   await app.open('/catalog', { scenario: 'overflow' });
   await app.capture('catalog/grid-overflow');
+  await pressButton(page, 'Marca');
+  await page.getByRole('radio', { name: 'Aurora' }).click();
+  await app.capture('catalog/grid-overflow-filtered');
 });
 
 test('catalog selection', async ({ app, page }) => {
@@ -57,17 +68,18 @@ test('catalog without products', async ({ app, page }) => {
   await app.capture('catalog/empty-own');
   await page.getByRole('tab', { name: 'Marcas' }).click();
   await page.evaluate(() => window.preview.server.setMode('stalled'));
-  await pressButton(page, 'Escolher marcas');
-  await page.getByText('Aurora').click();
-  await page.getByRole('textbox').fill('30');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /Adicionar|Salvar/ })
-    .click();
-  await pressButton(page, 'Voltar');
+  await linkNetwork(page);
   await app.capture('catalog/empty-loading');
   await page.evaluate(() => window.preview.setOnline(false));
   await app.capture('catalog/empty-loading-offline');
+
+  await app.open('/catalog', { scenario: 'empty' });
+  await page.evaluate(() => window.preview.server.setMode('unreachable'));
+  await linkNetwork(page);
+  await app.capture('catalog/empty-loading-failed');
+
+  await app.open('/catalog', { accountData: { networkProducts: [] } });
+  await app.capture('catalog/empty-linked-networks');
 });
 
 test('product detail', async ({ app, page }) => {
@@ -117,7 +129,7 @@ test('product form', async ({ app, page }) => {
   await page.getByLabel('Nome do produto').fill('Barra de Sabonete Artesanal');
   await page.getByLabel('Preço de venda').fill('18');
   await page.getByLabel('Você paga').fill('6,50');
-  await app.capture('catalog/form-filled', { height: 1000 });
+  await app.capture('catalog/form-filled', { height: 1140 });
 
   await page.evaluate(() => window.preview.setFailing('upload', true));
   await pressButton(page, 'Salvar produto');

@@ -16,12 +16,8 @@ import { Button } from '../ui/Button';
 import { EmptyState, NoResultsState } from '../ui/EmptyState';
 import { ProductGridSkeleton } from './ProductGridSkeleton';
 
-function openProductForm(): void {
-  router.navigate(routes.newProduct);
-}
-
 export function CatalogEmptyState({ list }: { list: CatalogList }): ReactElement {
-  const { appliedOptions, hasLinkedNetwork } = list;
+  const { appliedOptions, hasLinkedNetwork, openProductForm } = list;
   const segmentEntries = selectSegmentEntries(useCatalog())[appliedOptions.segment];
   const isLoading = useSyncState((state) => state.loadingNetworkIds.length > 0);
 
@@ -54,8 +50,9 @@ export function CatalogEmptyState({ list }: { list: CatalogList }): ReactElement
   );
 }
 
-/** Offers the most likely way out: clearing the filters, the other segment's matches, or a new product. */
-function NoMatchState({ list: { appliedOptions, changeOptions } }: { list: CatalogList }): ReactElement {
+/** Offers the most likely next action: clearing the filters, the other segment's matches, or a new product. */
+function NoMatchState({ list }: { list: CatalogList }): ReactElement {
+  const { appliedOptions, changeOptions, openProductForm } = list;
   const catalog = useCatalog();
   if (hasActiveFilter(appliedOptions)) {
     return (

@@ -14,6 +14,7 @@ import { spacing } from '../../lib/theme';
 import { SyncBanner } from '../sync/SyncBanner';
 import { Button } from '../ui/Button';
 import type { Option } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { ScreenTitle } from '../ui/ScreenTitle';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -70,13 +71,20 @@ export function CatalogHeader({ list, selection }: { list: CatalogList; selectio
                 onChangeText={(query) => changeOptions({ query })}
               />
             </View>
-            {options.segment === 'own' && (
+            {options.segment === 'own' ? (
               <Button
                 size="medium"
                 icon="plus"
                 label="Novo"
                 accessibilityLabel="Novo produto"
-                onPress={() => router.navigate(routes.newProduct)}
+                onPress={list.openProductForm}
+              />
+            ) : (
+              <IconButton
+                icon="settings"
+                tone="neutral"
+                label="Marcas e descontos"
+                onPress={() => router.navigate(routes.networks)}
               />
             )}
           </View>
@@ -88,6 +96,6 @@ export function CatalogHeader({ list, selection }: { list: CatalogList; selectio
 }
 
 const styles = StyleSheet.create({
-  searchLine: { flexDirection: 'row', gap: spacing.sm },
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { flex: 1 },
 });

@@ -11,13 +11,13 @@ interface MarginPreviewProps {
 /** The profit or loss at the price being typed. It shows nothing without a valid price and a cost. */
 export function MarginPreview({ priceText, costCents }: MarginPreviewProps): ReactElement | null {
   const priceCents = positiveMoneyField.safeParse(priceText).data;
-  if (priceCents === undefined || costCents === null) return null;
-  const { label, value, color } = describeMargin(priceCents, costCents);
+  const margin = priceCents === undefined ? null : describeMargin(priceCents, costCents);
+  if (!margin) return null;
   return (
     <Notice
-      tone={color}
-      icon={color === 'danger' ? 'trending-down' : 'trending-up'}
-      message={`${label} · ${value} por unidade`}
+      tone={margin.color}
+      icon={margin.color === 'danger' ? 'trending-down' : 'trending-up'}
+      message={`${margin.label} de ${margin.amountText} (${margin.percentText}) por unidade`}
     />
   );
 }

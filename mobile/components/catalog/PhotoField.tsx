@@ -46,7 +46,7 @@ export function PhotoField({ picker, currentUrl }: PhotoFieldProps): ReactElemen
         <Notice
           tone="warning"
           icon="camera-off"
-          message="Sem permissão para usar a câmera. Libere nos ajustes ou use a galeria."
+          message="A câmera está bloqueada. Libere nos ajustes ou use a galeria."
           action={{ label: 'Abrir ajustes', onPress: () => device.openSystemSettings() }}
         />
       )}

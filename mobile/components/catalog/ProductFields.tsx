@@ -30,26 +30,24 @@ export function ProductFields({ form: { control, setValue, setFocus }, priceHint
         control={control}
         name="name"
         label="Nome do produto"
+        placeholder="Ex.: Vela de baunilha"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('priceCents')}
       />
       <FieldRow>
         <FormTextField control={control} name="priceCents" kind="money" label="Preço de venda" hint={priceHint} />
-        <FormTextField control={control} name="costCents" kind="money" label="Você paga" placeholder="Opcional" />
+        <FormTextField control={control} name="costCents" kind="money" label="Você paga" placeholder="" />
       </FieldRow>
       <MarginPreview priceText={priceText} costCents={moneyField.safeParse(costText).data ?? null} />
-      <FieldRow>
-        <FormTextField control={control} name="brand" kind="name" label="Marca" placeholder="Opcional" />
-        <FormTextField control={control} name="category" label="Categoria" placeholder="Opcional" />
-      </FieldRow>
+      <FormTextField control={control} name="brand" kind="name" label="Marca" placeholder="Ex.: Feito à mão" />
+      <FormTextField control={control} name="category" label="Categoria" placeholder="Digite ou escolha abaixo" />
       <CategoryChips value={category} onChange={(value) => setValue('category', value, USER_EDIT_OPTIONS)} />
       <FormTextField
         control={control}
         name="repurchaseDays"
         kind="integer"
         label="Quanto tempo dura"
-        placeholder="Opcional"
         suffix="dias"
         hint="Para avisar a hora de repor."
       />

@@ -10,14 +10,14 @@ interface RepurchaseDaysSuggestionProps {
   onAccept(daysText: string): void;
 }
 
-/** Offers the usual duration while the field is blank. The name goes first: a soap can be in the category "Corpo". */
+/** Offers the usual duration while the field is blank. The name counts too: a soap can be in the category "Corpo". */
 export function RepurchaseDaysSuggestion({
   name,
   category,
   daysText,
   onAccept,
 }: RepurchaseDaysSuggestionProps): ReactElement | null {
-  const dayCount = suggestRepurchaseDays(name) ?? suggestRepurchaseDays(category ?? '');
+  const dayCount = suggestRepurchaseDays(`${category ?? ''} ${name}`);
   if (dayCount === null || daysText.trim() !== '') return null;
   return (
     <Notice

@@ -10,6 +10,13 @@ interface Figure {
   color?: 'accent' | 'danger';
 }
 
+interface MarginDescription {
+  label: 'Lucro' | 'Prejuízo';
+  amountText: string;
+  percentText: string;
+  color: 'accent' | 'danger';
+}
+
 const UNKNOWN_VALUE = '—';
 
 export function formatProductCount(productCount: number): string {
@@ -38,14 +45,15 @@ export function describeListPrice(product: CatalogProduct): string {
   return `${getListPriceLabel(product)}: ${formatMoney(product.listPriceCents)}`;
 }
 
-export function describeMargin(priceCents: number, costCents: number | null): Figure {
+/** Returns null without a cost. */
+export function describeMargin(priceCents: number, costCents: number | null): MarginDescription | null {
   const margin = calculateMargin(priceCents, costCents);
-  if (!margin) return { label: 'Lucro', value: UNKNOWN_VALUE };
+  if (!margin) return null;
   const isLoss = margin.marginCents < 0;
-  const percentText = formatDiscountPct(Math.round(Math.abs(margin.marginPct) * 10) / 10);
   return {
-    label: `${isLoss ? 'Prejuízo' : 'Lucro'} · ${percentText}%`,
-    value: formatMoney(Math.abs(margin.marginCents)),
+    label: isLoss ? 'Prejuízo' : 'Lucro',
+    amountText: formatMoney(Math.abs(margin.marginCents)),
+    percentText: `${formatDiscountPct(Math.round(Math.abs(margin.marginPct) * 10) / 10)}%`,
     color: isLoss ? 'danger' : 'accent',
   };
 }
@@ -54,5 +62,11 @@ export function listProductFigures({ priceCents, costCents }: CatalogProduct, co
   const price = { label: 'Preço', value: formatMoney(priceCents) };
   if (costsHidden) return [price];
   const cost = { label: 'Você paga', value: costCents === null ? UNKNOWN_VALUE : formatMoney(costCents) };
-  return [price, cost, describeMargin(priceCents, costCents)];
+  const margin = describeMargin(priceCents, costCents);
+  if (!margin) return [price, cost, { label: 'Lucro', value: UNKNOWN_VALUE }];
+  return [
+    price,
+    cost,
+    { label: `${margin.label} · ${margin.percentText}`, value: margin.amountText, color: margin.color },
+  ];
 }

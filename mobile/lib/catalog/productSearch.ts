@@ -40,7 +40,11 @@ export const selectSearchIndex = memoizeSelector((catalog: Catalog): readonly Se
 
 export function searchEntries(entries: readonly SearchEntry[], query: string): readonly CatalogProduct[] {
   const terms = splitSearchTerms(query);
-  return entries.filter((entry) => matchesSearchTerms(entry.searchText, terms)).map((entry) => entry.product);
+  const products: CatalogProduct[] = [];
+  for (const { product, searchText } of entries) {
+    if (matchesSearchTerms(searchText, terms)) products.push(product);
+  }
+  return products;
 }
 
 /** Returns the products whose name, code or brand has every word of `query`, sorted by name. */

@@ -1,7 +1,9 @@
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
+import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useCatalog } from '../account/dataHooks';
 import { useSyncState } from '../account/syncHooks';
+import { routes } from '../routes';
 import { selectLinkedNetworks } from '../selectors/catalogSelectors';
 import { listVisibleProducts, NO_FILTERS, type CatalogListOptions } from './catalogList';
 
@@ -12,6 +14,8 @@ export interface CatalogList {
   products: readonly CatalogProduct[];
   hasLinkedNetwork: boolean;
   changeOptions(changes: Partial<CatalogListOptions>): void;
+  /** Also shows all her own products, so that the new one is in the grid when she returns. */
+  openProductForm(): void;
 }
 
 export function useCatalogList(): CatalogList {
@@ -32,5 +36,9 @@ export function useCatalogList(): CatalogList {
     products,
     hasLinkedNetwork,
     changeOptions: (changes) => setOptions((current) => ({ ...current, ...changes })),
+    openProductForm() {
+      setOptions({ ...NO_FILTERS, segment: 'own', query: '' });
+      router.navigate(routes.newProduct);
+    },
   };
 }

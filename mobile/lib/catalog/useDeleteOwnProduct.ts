@@ -19,10 +19,11 @@ export function useDeleteOwnProduct(): (product: CatalogProduct) => Promise<void
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // Leaves first, or the screen would show "Produto não encontrado" while it closes.
+    navigateBack();
     await removals.scheduleCurrentPhotoRemoval(product.productRef);
     const draft = buildDeleteProductMutation(product, createId());
     if (!(await saveMutation(draft, { successMessage: 'Produto excluído' }))) return;
-    navigateBack();
     await uploads.discardPhoto(product.productRef);
   };
 }

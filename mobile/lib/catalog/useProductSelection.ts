@@ -1,6 +1,6 @@
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import { formatCount } from '@freguesia/domain/text';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useCatalog } from '../account/dataHooks';
 import { useSaveMutation } from '../account/useSaveMutation';
 import { useServices } from '../servicesContext';
@@ -23,8 +23,12 @@ export function useProductSelection(): ProductSelection {
   const { createId } = useServices();
   const saveMutation = useSaveMutation();
   const [selectedRefs, setSelectedRefs] = useState<ReadonlySet<string> | null>(null);
-  const selectedProducts = Array.from(selectedRefs ?? [], (productRef) => catalog.get(productRef)).filter(
-    (product) => product !== undefined,
+  const selectedProducts = useMemo(
+    () =>
+      Array.from(selectedRefs ?? [], (productRef) => catalog.get(productRef)).filter(
+        (product) => product !== undefined,
+      ),
+    [catalog, selectedRefs],
   );
 
   function toggleProduct(productRef: string): void {

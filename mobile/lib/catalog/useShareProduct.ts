@@ -7,6 +7,7 @@ import { useSaveMutation } from '../account/useSaveMutation';
 import { useShowToast } from '../overlays/toastContext';
 import { useServices } from '../servicesContext';
 import { useSharing } from '../useSharing';
+import { usePhotoSync } from './photoHooks';
 import { buildVisibilityMutations } from './storeMutations';
 import { waitForPublication } from './waitForPublication';
 
@@ -17,6 +18,7 @@ export function useShareProduct(): (product: CatalogProduct, phone?: string | nu
   const requireConnection = useRequireConnection();
   const saveMutation = useSaveMutation();
   const { sync } = useSignedInAccount();
+  const { uploads } = usePhotoSync();
   const showToast = useShowToast();
   const { openWhatsapp } = useSharing();
 
@@ -31,6 +33,9 @@ export function useShareProduct(): (product: CatalogProduct, phone?: string | nu
 
   return async (product, phone = null) => {
     if (!requireConnection()) return;
+    if (uploads.store.getState()[product.productRef]?.status === 'uploading') {
+      return showToast({ message: 'A foto ainda está sendo enviada. Tente de novo em instantes.', isError: true });
+    }
     if (!product.inStore && !(await offerToAddToStore(product))) return;
     // WhatsApp fetches the preview at once, so the store must already have the product.
     if (!(await waitForPublication(sync, product.productRef))) {
