@@ -57,6 +57,7 @@ test('a message is written from her first name, edited and sent', async ({ page,
 test('a suggested product opens a sale that is ready to save', async ({ page, openApp }) => {
   await openApp(buildAccount('Ana'), { path: CUSTOMER_PATH });
 
+  await page.getByRole('radio', { name: 'Produtos que usa' }).click();
   await page.getByRole('button', { name: /O que oferecer agora/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Vender' }).click();
   await page.getByRole('button', { name: 'Salvar venda' }).click();

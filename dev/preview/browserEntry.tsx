@@ -17,9 +17,9 @@ async function startPreview(): Promise<void> {
   const signInToken = url.searchParams.get('signInToken');
   if (signInToken) {
     await services.auth.signInWithToken(signInToken);
-    // A reload must restore the stored session, as a restart does on a phone.
+    // The router has already read the URL, and would keep the token in it. A reload must restore the stored session.
     url.searchParams.delete('signInToken');
-    window.history.replaceState(null, '', url);
+    return window.location.replace(url);
   }
 
   registerRootComponent(() => (

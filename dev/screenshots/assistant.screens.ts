@@ -36,6 +36,7 @@ test('suggestion', async ({ app, page }) => {
     ['aline-ferraz', 'suggestion-no-purchases'],
   ]) {
     await app.open(`/customers/${customerId}`);
+    await page.getByRole('radio', { name: 'Produtos que usa' }).click();
     await page.getByRole('button', { name: /O que oferecer agora/ }).click();
     await app.capture(`assistant/${name}`);
   }

@@ -136,6 +136,7 @@ describe('assistant', () => {
   test('never shows a suggested product that is not in the catalog', async () => {
     const app = await renderApp({ route: CUSTOMER_ROUTE });
     app.setFunctionReply('assist', { kind: 'suggestion', productRef: 'aurora_unknown', reason: 'Combina com ela.' });
+    await pressControl('Produtos que usa', 'radio');
 
     await pressControl(/O que oferecer agora/);
 

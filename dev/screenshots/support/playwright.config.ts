@@ -7,7 +7,7 @@ export default defineConfig({
   testDir: '..',
   testMatch: '*.screens.ts',
   outputDir: resolveFromRoot('test-results/screenshots'),
-  workers: 1,
+  workers: '50%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

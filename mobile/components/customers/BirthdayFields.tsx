@@ -1,9 +1,10 @@
 import { getMonthName, MONTH_NAMES } from '@freguesia/domain/dateFormat';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EMPTY_BIRTHDAY, type BirthdayValues } from '../../lib/customers/customerFormSchema';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { sizes, spacing } from '../../lib/theme';
+import { useTextScale } from '../../lib/useTextScale';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldFrame';
@@ -23,7 +24,7 @@ interface BirthdayFieldsProps {
 
 export function BirthdayFields({ value, error, onChange }: BirthdayFieldsProps): ReactElement {
   const { openSheet } = useSheets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const isEmpty = value.dayText === '' && value.month === null && value.yearText === '';
 
   function openMonthOptions(): void {

@@ -1,5 +1,5 @@
 import { formatCount } from '@freguesia/domain/text';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupByInitial } from '../../lib/customers/customerList';
 import { filterByQuery } from '../../lib/customers/customerSearch';
@@ -26,8 +26,7 @@ interface ContactPickerProps {
 export function ContactPicker({ addressBook, selection }: ContactPickerProps): ReactElement {
   const { status, candidates } = addressBook;
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => filterByQuery(candidates, deferredQuery), [candidates, deferredQuery]);
+  const matches = useMemo(() => filterByQuery(candidates, query), [candidates, query]);
   const groups = useMemo(() => groupByInitial(matches), [matches]);
   const selectableMatches = matches.filter((candidate) => !selection.isCustomer(candidate));
   const areAllSelected = selectableMatches.every(selection.isSelected);

@@ -5,6 +5,7 @@ import type { HistoryEntry } from '../../lib/customers/customerHistory';
 import type { CustomerProfile } from '../../lib/customers/customerProfile';
 import type { ProductUsage } from '../../lib/repurchase/repurchaseSelectors';
 import { routes } from '../../lib/routes';
+import { AssistantSuggestion } from '../assistant/AssistantSuggestion';
 import { Button } from '../ui/Button';
 import { ChipGroup, type Option } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -76,6 +77,7 @@ export function CustomerProfileView({ profile }: { profile: CustomerProfile }): 
           <>
             <ProfileSummary profile={profile} />
             <ChipGroup label="Mostrar" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+            {tab === 'products' && <AssistantSuggestion customerId={customerId} />}
           </>
         }
       />

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { isWithinLeadTime, type CustomerProfile } from '../../lib/customers/customerProfile';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { useToday } from '../../lib/useToday';
-import { AssistantSuggestion } from '../assistant/AssistantSuggestion';
 import { SyncBanner } from '../sync/SyncBanner';
 import { Notice } from '../ui/Notice';
 import { StatsCard, type Stat } from '../ui/StatsCard';
@@ -64,7 +63,6 @@ export function ProfileSummary({ profile }: { profile: CustomerProfile }): React
       )}
       <BalanceCard customerId={customer.id} balance={balance} />
       {customer.notes !== null && <CustomerNotes notes={customer.notes} />}
-      <AssistantSuggestion customerId={customer.id} />
     </>
   );
 }

@@ -1,5 +1,11 @@
+import { CodedError } from '@freguesia/domain/codedError';
 import { formatMoney } from '@freguesia/domain/money';
 import type { MutationFailure } from '../sync/syncState';
+
+/** Returns, in Portuguese, why `enqueueMutation` rejected with `error`. */
+export function describeSaveError(error: unknown): string {
+  return describeMutationFailure(error instanceof CodedError ? error : { errorCode: 'unknown', details: {} });
+}
 
 /** Returns, in Portuguese, why a mutation was refused on the phone or on the server. */
 export function describeMutationFailure({ errorCode, details }: MutationFailure): string {

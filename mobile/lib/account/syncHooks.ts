@@ -1,9 +1,13 @@
 import type { CollectionName, Collections } from '@freguesia/domain/documents/collections';
-import { useStore } from 'zustand';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useShowToast } from '../overlays/toastContext';
 import type { SignedInAccount } from '../session/createSession';
 import { useSession } from '../session/sessionContext';
+import { subscribeToNothing } from '../subscribeToNothing';
 import type { SyncState } from '../sync/syncState';
+
+/** True inside a tab that is not selected. It recomputes when it is shown again, not on every save. */
+export const HiddenTabContext = createContext(false);
 
 export function useSignedInAccount(): SignedInAccount {
   const { signedInAccount } = useSession();
@@ -13,7 +17,9 @@ export function useSignedInAccount(): SignedInAccount {
 
 /** `selector` must return a primitive or a memoized value. */
 export function useSyncState<Value>(selector: (state: SyncState) => Value): Value {
-  return useStore(useSignedInAccount().sync.store, selector);
+  const { store } = useSignedInAccount().sync;
+  const subscribe = use(HiddenTabContext) ? subscribeToNothing : store.subscribe;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 export function useCollection<Name extends CollectionName>(name: Name): Collections[Name] {

@@ -1,8 +1,7 @@
-import { CodedError } from '@freguesia/domain/codedError';
 import { useShowToast } from '../overlays/toastContext';
 import { useServices } from '../servicesContext';
 import type { MutationDraft } from '../sync/syncState';
-import { describeMutationFailure } from './failureMessages';
+import { describeSaveError } from './failureMessages';
 import { useSignedInAccount } from './syncHooks';
 
 /** One mutation, or the several of a bulk action, saved in order. */
@@ -26,8 +25,7 @@ export function useSaveMutation(): SaveMutation {
     try {
       for (const draft of [drafts].flat()) await sync.enqueueMutation(draft);
     } catch (error) {
-      const failure = error instanceof CodedError ? error : { errorCode: 'unknown', details: {} };
-      showToast({ message: describeMutationFailure(failure), isError: true });
+      showToast({ message: describeSaveError(error), isError: true });
       return false;
     }
 

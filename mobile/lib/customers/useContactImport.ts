@@ -1,7 +1,6 @@
-import { CodedError } from '@freguesia/domain/codedError';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { useRef, useState } from 'react';
-import { describeMutationFailure } from '../account/failureMessages';
+import { describeSaveError } from '../account/failureMessages';
 import { useSignedInAccount } from '../account/syncHooks';
 import { useServices } from '../servicesContext';
 import type { ContactCandidate } from './contactCandidates';
@@ -49,8 +48,7 @@ export function useContactImport(): ContactImport {
       const duplicateCount = candidates.length - customers.length;
       setImportState({ status: 'done', customerIds: savedCustomerIds.current, duplicateCount });
     } catch (error) {
-      const failure = error instanceof CodedError ? error : { errorCode: 'unknown', details: {} };
-      setImportState({ status: 'failed', message: describeMutationFailure(failure) });
+      setImportState({ status: 'failed', message: describeSaveError(error) });
     }
   }
 

@@ -19,7 +19,7 @@ test('describeSaleMethod counts the instalments after the down payment', () => {
 test('describeSaleLines names the first line and counts the others', () => {
   const lines = [createSaleLineFixture({ name: 'Colônia' }), createSaleLineFixture()];
 
-  assert.equal(describeSaleLines({ lines }), 'Colônia +1');
+  assert.equal(describeSaleLines({ lines }), 'Colônia\u00a0+1');
 });
 
 test('describeSaleLines names an opening balance', () => {

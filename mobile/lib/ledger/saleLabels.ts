@@ -25,7 +25,7 @@ export function describeSaleMethod(sale: SaleFields): string {
 export function describeSaleLines({ lines }: Pick<SaleFields, 'lines'>): string {
   const firstLine = lines[0];
   if (!firstLine) return OPENING_BALANCE_LABEL;
-  return lines.length > 1 ? `${firstLine.name} +${lines.length - 1}` : firstLine.name;
+  return lines.length > 1 ? `${firstLine.name}\u00a0+${lines.length - 1}` : firstLine.name;
 }
 
 /** "venceu há 3 dias", "vence hoje", "vence em 12 dias". */

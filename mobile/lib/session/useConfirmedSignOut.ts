@@ -1,5 +1,6 @@
 import { formatCount } from '@freguesia/domain/text';
 import { useSignedInAccount } from '../account/syncHooks';
+import { useFailedPhotoCount } from '../catalog/photoHooks';
 import { useServices } from '../servicesContext';
 import { useSession } from './sessionContext';
 
@@ -8,9 +9,10 @@ export function useConfirmedSignOut(): () => Promise<void> {
   const { signOut } = useSession();
   const { sync } = useSignedInAccount();
   const { device } = useServices();
+  const failedPhotoCount = useFailedPhotoCount();
 
   return async () => {
-    const unsentCount = sync.store.getState().unsentMutations.length;
+    const unsentCount = sync.store.getState().unsentMutations.length + failedPhotoCount;
     const unsentText = formatCount(
       unsentCount,
       'alteração ainda não foi enviada e será perdida',

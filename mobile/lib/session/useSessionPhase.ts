@@ -1,6 +1,6 @@
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { useSyncExternalStore } from 'react';
-import type { Unsubscribe } from '../services';
+import { subscribeToNothing } from '../subscribeToNothing';
 import type { SessionState } from './createSession';
 import { useSession } from './sessionContext';
 
@@ -16,10 +16,6 @@ function getSessionPhase({ isRestoring, signedInAccount }: SessionState): Sessio
   if (account?.status === 'suspended') return 'suspended';
   if (loadStatus === 'firstSync') return 'firstSync';
   return account?.onboardingCompleted ? 'active' : 'onboarding';
-}
-
-function subscribeToNothing(): Unsubscribe {
-  return () => undefined;
 }
 
 /** Returns which group of screens may show. In `active`, the account and all its data are loaded. */

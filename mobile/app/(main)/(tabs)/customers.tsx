@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { CustomerListEmptyState } from '../../../components/customers/CustomerListEmptyState';
 import { CustomerListHeader } from '../../../components/customers/CustomerListHeader';
 import { CustomerRow } from '../../../components/customers/CustomerRow';
@@ -9,12 +9,8 @@ import { listCustomerGroups, type CustomerListOptions } from '../../../lib/custo
 
 export default function CustomersScreen(): ReactElement {
   const [options, setOptions] = useState<CustomerListOptions>({ filter: 'all', sort: 'name', query: '' });
-  const deferredOptions = useDeferredValue(options);
   const entriesByFilter = useEntriesByFilter();
-  const groups = useMemo(
-    () => listCustomerGroups(entriesByFilter, deferredOptions),
-    [entriesByFilter, deferredOptions],
-  );
+  const groups = useMemo(() => listCustomerGroups(entriesByFilter, options), [entriesByFilter, options]);
 
   function changeOptions(changes: Partial<CustomerListOptions>): void {
     setOptions((current) => ({ ...current, ...changes }));
@@ -25,12 +21,12 @@ export default function CustomersScreen(): ReactElement {
       <GroupedList
         groups={groups}
         getKey={(entry) => entry.customer.id}
-        renderRow={(entry) => <CustomerRow entry={entry} options={deferredOptions} />}
+        renderRow={(entry) => <CustomerRow entry={entry} options={options} />}
         header={<CustomerListHeader entriesByFilter={entriesByFilter} options={options} onChange={changeOptions} />}
         emptyState={
           <CustomerListEmptyState
             hasCustomers={entriesByFilter.all.length > 0}
-            options={deferredOptions}
+            options={options}
             onClearFilter={() => changeOptions({ filter: 'all' })}
           />
         }

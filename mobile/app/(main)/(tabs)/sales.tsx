@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { SaleRow } from '../../../components/ledger/SaleRow';
 import { SalesEmptyState } from '../../../components/ledger/SalesEmptyState';
 import { SalesFilterBar } from '../../../components/ledger/SalesFilterBar';
@@ -17,7 +17,7 @@ export default function SalesScreen(): ReactElement {
   const [status, setStatus] = useState<SaleStatusFilter>('all');
   const [pickedMonthDate, setPickedMonthDate] = useState<CalendarDate | null>(null);
   const [query, setQuery] = useState<string | null>(null);
-  const filter = { status, monthDate: pickedMonthDate ?? today, query: useDeferredValue(query ?? '') };
+  const filter = { status, monthDate: pickedMonthDate ?? today, query: query ?? '' };
   const hasSales = useSalesByCustomer().size > 0;
   const days = useSalesByDay(filter);
   const groups = useMemo(
