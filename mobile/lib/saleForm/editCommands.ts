@@ -1,4 +1,4 @@
-import type { Payment, Sale } from '@freguesia/domain/documents/sale';
+import { DOWN_PAYMENT_INSTALMENT_NUMBER, type Payment, type Sale } from '@freguesia/domain/documents/sale';
 import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import { buildEditDraft } from './initialDrafts';
 import { calculateDraftTotalCents, getInstalmentPlan, type SaleDraft } from './saleDraft';
@@ -22,10 +22,18 @@ export function buildEditCommand(draft: SaleDraft, sale: Sale, customerId = sale
   };
 }
 
+/** On credit, only the down payment is taken with the sale: an instalment's payment has a date of its own. */
+function findInitialPayment({ payments, date, method }: Sale): Payment | undefined {
+  return payments.find(
+    ({ paidDate, instalmentNumber }) =>
+      paidDate === date && (method !== 'credit' || instalmentNumber === DOWN_PAYMENT_INSTALMENT_NUMBER),
+  );
+}
+
 /** The payment taken with the sale follows a correction of the sale's date or method. */
 export function buildPaymentCorrections({ date, method }: SaleDraft, sale: Sale): SaleCommand[] {
-  const payment = sale.payments[0];
-  if (payment?.paidDate !== sale.date) return [];
+  const payment = findInitialPayment(sale);
+  if (!payment) return [];
 
   const fields: Partial<Pick<Payment, 'paidDate' | 'method'>> = {};
   if (date !== sale.date) fields.paidDate = date;

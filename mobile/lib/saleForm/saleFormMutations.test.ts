@@ -81,3 +81,14 @@ test('buildEditSaleMutation moves the payment taken with the sale to the correct
 
   assert.deepEqual(payments, [createPaymentFixture({ paidDate: '2026-12-31', method: 'cash' })]);
 });
+
+test("buildEditSaleMutation keeps the date of an instalment's payment when a credit sale's date is corrected", () => {
+  assert.deepEqual(applyEdit(creditSale, { date: '2026-12-12' }).payments, creditSale.payments);
+});
+
+test('buildEditSaleMutation moves the down payment to the corrected date, whatever its index', () => {
+  const sale = createSaleFixture({ initialPayment: { paymentId: 'down-payment', amountCents: 2000, method: 'cash' } });
+  const payments = [createPaymentFixture({ amountCents: 1000, paidDate: '2027-01-20' }), ...sale.payments];
+
+  assert.equal(applyEdit({ ...sale, payments }, { date: '2026-12-12' }).payments[1].paidDate, '2026-12-12');
+});
