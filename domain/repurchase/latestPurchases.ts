@@ -29,6 +29,11 @@ export function getProductIntervalDays(product: CatalogProduct | null, line: Sal
   return (product ?? line).repurchaseDays;
 }
 
+/** Returns the lines of `productRef` that are not gifts. */
+function listPaidLines({ lines }: Sale, productRef: string): SaleLine[] {
+  return lines.filter((line) => line.productRef === productRef && line.unitPriceCents > 0);
+}
+
 /** `customerSales` must be sorted newest first, and so is the result. Lines that are in no catalog are left out. */
 export function listLatestPurchases(
   customerSales: readonly Sale[],
@@ -37,9 +42,10 @@ export function listLatestPurchases(
 ): LatestPurchase[] {
   const purchases = new Map<string, LatestPurchase>();
   for (const lastSale of customerSales) {
-    for (const lastLine of lastSale.lines) {
-      const { productRef } = lastLine;
+    for (const line of lastSale.lines) {
+      const { productRef } = line;
       if (productRef === null || purchases.has(productRef)) continue;
+      const lastLine = line.unitPriceCents > 0 ? line : (listPaidLines(lastSale, productRef)[0] ?? line);
       const product = catalog.get(productRef) ?? null;
       const preference = preferences.get(productRef) ?? null;
       const intervalDays = preference?.intervalDays ?? getProductIntervalDays(product, lastLine);
@@ -53,8 +59,12 @@ export function getProductName({ product, lastLine }: LatestPurchase): string {
   return (product ?? lastLine).name;
 }
 
+/** A gift counts only when she paid for none of the product in that sale. */
+export function getLastQuantity({ productRef, lastSale, lastLine }: LatestPurchase): number {
+  return sumBy(listPaidLines(lastSale, productRef), (line) => line.quantity) || lastLine.quantity;
+}
+
 /** Returns what her last quantity costs at the current price, or at her last price when the product is gone. */
-export function estimateRepurchaseCents({ productRef, product, lastSale, lastLine }: LatestPurchase): number {
-  const quantity = sumBy(lastSale.lines, (line) => (line.productRef === productRef ? line.quantity : 0));
-  return quantity * (product?.priceCents ?? lastLine.unitPriceCents);
+export function estimateRepurchaseCents(purchase: LatestPurchase): number {
+  return getLastQuantity(purchase) * (purchase.product?.priceCents ?? purchase.lastLine.unitPriceCents);
 }

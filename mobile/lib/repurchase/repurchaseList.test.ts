@@ -99,3 +99,9 @@ test('buildRepurchaseList reports the revenue that followed a reminder', () => {
 
   assert.equal(buildList({ sales: [createPastSaleFixture(1)], repurchasePreferences }).attributedRevenueCents, 10_000);
 });
+
+test('buildRepurchaseList does not value a gift that came with the same product', () => {
+  const lines = [createSaleLineFixture(), createSaleLineFixture({ unitPriceCents: 0 })];
+
+  assert.equal(buildList({ sales: [createPastSaleFixture(28, { lines })] }).estimatedCents, 10_000);
+});

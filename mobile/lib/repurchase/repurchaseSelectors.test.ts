@@ -86,3 +86,9 @@ test('findNextRepurchaseDate returns null when the only product is dismissed', (
 
   assert.equal(findNextRepurchaseDate(collections, catalog, 'customer-1', TODAY), null);
 });
+
+test('selectProductUsages takes the last price from the paid line, not from a gift in the same sale', () => {
+  const lines = [createSaleLineFixture({ unitPriceCents: 0 }), createSaleLineFixture()];
+
+  assert.equal(selectUsage({ sales: [createPastSaleFixture(10, { lines })] }).lastPriceCents, 10_000);
+});

@@ -50,3 +50,10 @@ test('buildOrderDraft matches the customer by phone', () => {
     id: customer.id,
   });
 });
+
+test('buildNewDraft repeats the quantity that she paid for, without a gift of the same product', () => {
+  const sales = [createSaleFixture({ lines: [createSaleLineFixture({ unitPriceCents: 0 }), lastLine] })];
+  const collections = createCollectionsFixture({ customers: [customer], sales });
+
+  assert.equal(buildNewDraft(repeatParameters, { ...context, collections }).lines[0].quantity, 2);
+});

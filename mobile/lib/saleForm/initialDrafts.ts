@@ -3,12 +3,13 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Order } from '@freguesia/domain/documents/order';
 import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { MAX_INSTALMENT_COUNT, MAX_LINE_COUNT } from '@freguesia/domain/limits';
+import { getLastQuantity, type LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import { listUnpaidInstalments } from '@freguesia/domain/sales/saleBalance';
 import { buildOrderSaleLines } from '../orders/orderSaleLines';
+import { selectLatestPurchases } from '../repurchase/purchaseSelectors';
 import type { NewSaleParameters } from '../routes';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { findCustomer, findCustomerByPhone } from '../selectors/customerSelectors';
-import { selectCustomerSales } from '../selectors/saleSelectors';
 import { buildProductLine, createEmptyDraft, type SaleDraft } from './saleDraft';
 
 export interface DraftContext {
@@ -17,26 +18,29 @@ export interface DraftContext {
   today: CalendarDate;
 }
 
+/** A product that left the catalog is sold as it last was. */
+function buildRepeatLine(purchase: LatestPurchase): SaleLine {
+  const quantity = getLastQuantity(purchase);
+  return purchase.product ? buildProductLine(purchase.product, quantity) : { ...purchase.lastLine, quantity };
+}
+
 /** Starts a sale of `productRefs` at current prices, with the customer's last quantities and payment method. */
 export function buildNewDraft(
   { customerId, productRefs = [] }: NewSaleParameters,
   { collections, catalog, today }: DraftContext,
 ): SaleDraft {
   const customer = customerId ? findCustomer(collections, customerId) : null;
-  const isRequested = (line: SaleLine): boolean => line.productRef !== null && productRefs.includes(line.productRef);
-  const pastSales = customer
-    ? selectCustomerSales(collections, customer.id).filter((sale) => sale.lines.some(isRequested))
-    : [];
-  const pastLines = pastSales.flatMap((sale) => sale.lines);
+  const purchases = customer ? selectLatestPurchases(collections, catalog, customer.id) : [];
+  const lastSale = purchases.find(({ productRef }) => productRefs.includes(productRef))?.lastSale;
 
   const lines = productRefs.slice(0, MAX_LINE_COUNT).flatMap((productRef) => {
+    const purchase = purchases.find((candidate) => candidate.productRef === productRef);
+    if (purchase) return buildRepeatLine(purchase);
     const product = catalog.get(productRef);
-    const lastLine = pastLines.find((line) => line.productRef === productRef);
-    // A product that left the catalog is sold as it last was.
-    return product ? buildProductLine(product, lastLine?.quantity) : (lastLine ?? []);
+    return product ? buildProductLine(product) : [];
   });
   const draft = createEmptyDraft(today);
-  return { ...draft, customer: customer && { id: customer.id }, lines, method: pastSales[0]?.method ?? draft.method };
+  return { ...draft, customer: customer && { id: customer.id }, lines, method: lastSale?.method ?? draft.method };
 }
 
 /** The shopper has not paid yet, so the sale starts open. */
