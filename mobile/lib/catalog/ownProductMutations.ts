@@ -45,6 +45,9 @@ export function buildEditProductMutation(
 
   const writes = [buildOwnProductWrite(product.productRef, fields), buildAccountWrite({ storeVersion })];
   if (inStore !== product.inStore) writes.push(buildStoreItemWrite(product.productRef, { inStore }));
+  // An override equal to the list price does not show, yet it would outlast the next change of price.
+  if (fields.priceCents === product.priceCents)
+    writes.push(buildStoreItemWrite(product.productRef, { priceOverrideCents: null }));
   return { description: `Cadastro de ${name}`, writes };
 }
 
