@@ -58,11 +58,16 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
-/** "Oi, Ana!", "Oi, Dona Cida!" when `name` starts with a title, or "Oi!" when it has no letters. */
+/** "Ana", "Dona Cida" when `name` starts with a title, or '' when it has no letters. It can include a surname. */
+export function getShortName(name: string): string {
+  const [firstWord = '', secondWord] = name.match(NAME_WORD_PATTERN) ?? [];
+  return secondWord && TITLE_PATTERN.test(firstWord) ? `${firstWord} ${secondWord}` : firstWord;
+}
+
+/** "Oi, Ana!", or "Oi!" when `name` has no letters. */
 export function formatGreeting(name: string): string {
-  const [firstWord, secondWord] = name.match(NAME_WORD_PATTERN) ?? [];
-  if (!firstWord) return 'Oi!';
-  return secondWord && TITLE_PATTERN.test(firstWord) ? `Oi, ${firstWord} ${secondWord}!` : `Oi, ${firstWord}!`;
+  const shortName = getShortName(name);
+  return shortName ? `Oi, ${shortName}!` : 'Oi!';
 }
 
 /** "1.234". */

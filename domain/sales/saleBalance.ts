@@ -14,6 +14,11 @@ export function calculatePaidCents({ payments }: { payments: readonly Payment[] 
   return sumBy(payments, (payment) => payment.amountCents);
 }
 
+/** `payments` are in the order of recording, which an earlier date or an undo makes differ from that of `paidDate`. */
+export function findLatestPayment({ payments }: { payments: readonly Payment[] }): Payment | undefined {
+  return [...payments].sort((left, right) => compareText(left.paidDate, right.paidDate)).pop();
+}
+
 export function calculateBalanceCents(sale: SaleFields): number {
   return sale.totalCents - calculatePaidCents(sale);
 }

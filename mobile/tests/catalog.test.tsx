@@ -1,6 +1,7 @@
 import { createDemoPhoto } from '@freguesia/dev/standIns/memoryMediaStore';
 import { createNetworkFixture, createNetworkProductFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { flushUpdates, renderApp } from './support/renderApp';
 import { fillField, pressControl } from './support/userActions';
 
@@ -51,6 +52,16 @@ test('acceptance 2: a 30% discount on R$ 100,00 gives a cost of R$ 70,00 and a m
 
   expect(screen.getByLabelText('Você paga: R$ 70,00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Lucro · 30%: R$ 30,00')).toBeOnTheScreen();
+});
+
+test('dismissing the discount sheet with a typed discount asks first', async () => {
+  const app = await renderApp({ route: '/networks' });
+  await pressControl(/Aurora/);
+  await fillField('Seu desconto', '35');
+
+  await pressControl('Voltar para a tela');
+
+  expect(app.confirmations).toMatchObject([{ title: 'Sair sem salvar?' }]);
 });
 
 describe('selection', () => {
@@ -193,6 +204,23 @@ describe('own products', () => {
     await pressControl('Tentar de novo');
 
     expect(app.listMediaKeys()).toContain(readOnlyOwnProduct(app).photoKey);
+  });
+
+  test('signing out warns of a photo that is still uploading', async () => {
+    const app = await saveProductWithPhoto({
+      beforeRender(_controls, services) {
+        const { createMediaStore } = services;
+        services.createMediaStore = (accountId) => ({
+          ...createMediaStore(accountId),
+          put: () => new Promise(() => {}),
+        });
+      },
+    });
+    await app.applyChange(() => router.navigate('/profile'));
+
+    await pressControl('Sair da conta');
+
+    expect(app.confirmations).toMatchObject([{ title: 'Sair e perder alterações?' }]);
   });
 
   test('removing the photo in the form removes its media', async () => {

@@ -7,10 +7,11 @@ import {
   createSaleFixture,
   createTombstoneFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { hasError, parsePix } from 'pix-utils';
 import { flushUpdates, renderApp } from './support/renderApp';
+import { fillField, pressControl } from './support/userActions';
 
 const PLAN = { instalmentCount: 3, firstDueDate: '2027-01-31' };
 const SALE_ROUTE = '/sales/sale-1';
@@ -30,20 +31,10 @@ async function renderLedger(route: string, overrides: Partial<AccountData> = {})
   return { ...app, readSale: () => app.server.readDocument(app.accountId, 'sales', 'sale-1') };
 }
 
-async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
-
 async function savePixKey() {
   await fillField('Sua chave Pix', '11987650012');
   await fillField('Sua cidade', 'Campinas');
-  await pressControl('button', 'Salvar chave');
+  await pressControl('Salvar chave');
 }
 
 test('acceptance 4: marking all 3 instalments paid closes the sale and moves 100.00 to received', async () => {
@@ -51,9 +42,9 @@ test('acceptance 4: marking all 3 instalments paid closes the sale and moves 100
   expect(screen.getByLabelText('Recebido: R$ 0,00')).toBeOnTheScreen();
   expect(screen.getByLabelText('A receber: R$ 100,00')).toBeOnTheScreen();
 
-  await pressControl('button', /Ana Beatriz Souza/);
-  for (const ordinal of ['1ª', '2ª', '3ª']) await pressControl('checkbox', `Paga: ${ordinal} de 3 parcelas`);
-  await pressControl('button', 'Voltar');
+  await pressControl(/Ana Beatriz Souza/);
+  for (const ordinal of ['1ª', '2ª', '3ª']) await pressControl(`Paga: ${ordinal} de 3 parcelas`, 'checkbox');
+  await pressControl('Voltar');
 
   expect(screen.getByText('Paga')).toBeOnTheScreen();
   expect(screen.getByLabelText('Recebido: R$ 100,00')).toBeOnTheScreen();
@@ -63,8 +54,8 @@ test('acceptance 4: marking all 3 instalments paid closes the sale and moves 100
 test('acceptance 7: the copied code of a 33.34 instalment has the Pix scheme, the amount and a valid CRC', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('button', 'Cobrar 1ª de 3 parcelas');
-  await pressControl('button', 'Copiar código Pix');
+  await pressControl('Cobrar 1ª de 3 parcelas');
+  await pressControl('Copiar código Pix');
 
   const [pixCode = ''] = app.copiedTexts;
   expect(pixCode).toContain('br.gov.bcb.pix');
@@ -76,8 +67,8 @@ test('the charge sheet sends the edited message and then the code alone', async 
   const app = await renderLedger(`${SALE_ROUTE}?charge=1`);
 
   await fillField('Mensagem', 'Oi, Ana & cia!');
-  await pressControl('button', '1. Enviar mensagem');
-  await pressControl('button', '2. Enviar código Pix');
+  await pressControl('1. Enviar mensagem');
+  await pressControl('2. Enviar código Pix');
 
   expect(app.openedUrls.map((url) => new URL(url).searchParams.get('text'))).toEqual([
     'Oi, Ana & cia!',
@@ -85,11 +76,17 @@ test('the charge sheet sends the edited message and then the code alone', async 
   ]);
 });
 
+test('the charge sheet names a customer whose name starts with a title', async () => {
+  await renderLedger(`${SALE_ROUTE}?charge=1`, { customers: [createCustomerFixture({ name: 'Dona Cida Ramos' })] });
+
+  expect(screen.getByText(/^Cobrar Dona Cida/)).toBeOnTheScreen();
+});
+
 test('charging the full balance updates the amount in an edited message', async () => {
   await renderLedger(`${SALE_ROUTE}?charge=1`);
 
   await fillField('Mensagem', 'Ana, ficou R$\u00a033,34.');
-  await pressControl('radio', /^Tudo/);
+  await pressControl(/^Tudo/, 'radio');
 
   expect(screen.getByLabelText('Mensagem')).toHaveDisplayValue('Ana, ficou R$ 100,00.');
 });
@@ -107,7 +104,7 @@ test('a charge requested on a tab opens after the Pix key is saved', async () =>
   const overdueSale = createSaleFixture({ plan: { ...PLAN, firstDueDate: '2027-01-05' } });
   await renderLedger('/', { account: [createAccountFixture()], sales: [overdueSale] });
 
-  await pressControl('button', /^Cobrar Ana/);
+  await pressControl(/^Cobrar Ana/);
   await savePixKey();
 
   expect(screen.getByText('Cobrar Ana · 1ª de 3 parcelas')).toBeOnTheScreen();
@@ -116,9 +113,9 @@ test('a charge requested on a tab opens after the Pix key is saved', async () =>
 test('leaving the Pix details without a key does not open the charge', async () => {
   const app = await renderLedger(SALE_ROUTE, { account: [createAccountFixture()] });
 
-  await pressControl('button', 'Cobrar 1ª de 3 parcelas');
+  await pressControl('Cobrar 1ª de 3 parcelas');
   expect(app.getPathname()).toBe('/profile/pix');
-  await pressControl('button', 'Voltar');
+  await pressControl('Voltar');
 
   expect(app.getPathname()).toBe(SALE_ROUTE);
   expect(screen.queryByLabelText('Mensagem')).toBeNull();
@@ -127,8 +124,8 @@ test('leaving the Pix details without a key does not open the charge', async () 
 test('"Desfazer" removes the payment of a marked instalment', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('checkbox', 'Paga: 2ª de 3 parcelas');
-  await pressControl('button', 'Desfazer');
+  await pressControl('Paga: 2ª de 3 parcelas', 'checkbox');
+  await pressControl('Desfazer');
 
   expect(app.readSale()).toMatchObject({ payments: [] });
 });
@@ -140,20 +137,32 @@ test('un-marking an instalment reopens the sale and keeps its earlier partial pa
     sales: [createSaleFixture({ payments: [partialPayment, closingPayment] })],
   });
 
-  await pressControl('checkbox', 'Paga: parcela única');
+  await pressControl('Paga: parcela única', 'checkbox');
 
   expect(screen.getByText('Ana Beatriz Souza ainda deve')).toBeOnTheScreen();
   expect(app.readSale()).toMatchObject({ payments: [partialPayment] });
 });
 
+test('un-marking an instalment removes its latest payment, not the last one recorded', async () => {
+  const closingPayment = createPaymentFixture({ amountCents: 8000 });
+  const earlierPayment = createPaymentFixture({ paymentId: 'payment-2', amountCents: 2000, paidDate: '2027-01-05' });
+  const app = await renderLedger(SALE_ROUTE, {
+    sales: [createSaleFixture({ date: '2027-01-01', payments: [closingPayment, earlierPayment] })],
+  });
+
+  await pressControl('Paga: parcela única', 'checkbox');
+
+  expect(app.readSale()).toMatchObject({ payments: [earlierPayment] });
+});
+
 test('the payment sheet changes the date and the method of a payment', async () => {
   const app = await renderLedger(SALE_ROUTE, { sales: [createSaleFixture({ payments: [createPaymentFixture()] })] });
 
-  await pressControl('button', /Paga hoje, por Pix/);
-  await pressControl('radio', 'Dinheiro');
-  await pressControl('button', /^Data do pagamento/);
+  await pressControl(/Paga hoje, por Pix/);
+  await pressControl('Dinheiro', 'radio');
+  await pressControl(/^Data do pagamento/);
   await app.pickDate('2027-01-08');
-  await pressControl('button', 'Salvar');
+  await pressControl('Salvar');
 
   expect(app.readSale()).toMatchObject({ payments: [{ paidDate: '2027-01-08', method: 'cash' }] });
 });
@@ -161,8 +170,8 @@ test('the payment sheet changes the date and the method of a payment', async () 
 test('the instalment sheet moves only its own due date', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('button', /Vence em 31 de jan/);
-  await pressControl('button', 'Mudar vencimento');
+  await pressControl(/Vence em 31 de jan/);
+  await pressControl('Mudar vencimento');
   await app.pickDate('2027-02-05');
   await flushUpdates();
 
@@ -174,9 +183,9 @@ test('the instalment sheet moves only its own due date', async () => {
 test('receiving more than the balance is refused with the balance named', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('button', 'Receber outro valor');
+  await pressControl('Receber outro valor');
   await fillField('Valor recebido', '100,01');
-  await pressControl('button', 'Confirmar');
+  await pressControl('Confirmar');
 
   expect(screen.getByText('O valor passa do que falta pagar: R$ 100,00.')).toBeOnTheScreen();
   expect(app.readSale()).toMatchObject({ payments: [] });
@@ -184,11 +193,11 @@ test('receiving more than the balance is refused with the balance named', async 
 
 test('the receive sheet keeps the typed amount when storage fails', async () => {
   const app = await renderLedger(SALE_ROUTE);
-  await pressControl('button', 'Receber outro valor');
+  await pressControl('Receber outro valor');
   await fillField('Valor recebido', '20');
 
   app.setFailing('storage', true);
-  await pressControl('button', /^Confirmar/);
+  await pressControl(/^Confirmar/);
 
   expect(screen.getByText(/Não foi possível salvar no celular/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Valor recebido')).toHaveDisplayValue('20');
@@ -199,8 +208,8 @@ test('a sale of a deleted customer can be reassigned', async () => {
   const app = await renderLedger(SALE_ROUTE, { customers });
   expect(screen.getByText('Cliente removida ainda deve')).toBeOnTheScreen();
 
-  await pressControl('button', 'Escolher outra');
-  await pressControl('button', /Bia Castro/);
+  await pressControl('Escolher outra');
+  await pressControl(/Bia Castro/);
 
   expect(app.readSale()).toMatchObject({ customerId: 'customer-2' });
 });
@@ -208,8 +217,8 @@ test('a sale of a deleted customer can be reassigned', async () => {
 test('cancelling the delete confirmation keeps the sale', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('button', 'Mais opções');
-  await pressControl('button', 'Excluir venda');
+  await pressControl('Mais opções');
+  await pressControl('Excluir venda');
   await app.answerConfirmation(false);
 
   expect(app.readSale()).toMatchObject({ totalCents: 10_000 });
@@ -221,10 +230,10 @@ test('correcting an opening balance keeps its payment and splits the rest again'
     sales: [createOpeningBalanceFixture({ id: 'sale-1', plan: PLAN, payments })],
   });
 
-  await pressControl('button', 'Mais opções');
-  await pressControl('button', 'Corrigir valor');
+  await pressControl('Mais opções');
+  await pressControl('Corrigir valor');
   await fillField('Total do saldo anterior', '133,34');
-  await pressControl('button', 'Salvar');
+  await pressControl('Salvar');
 
   expect(app.readSale()).toMatchObject({
     payments,
@@ -235,9 +244,9 @@ test('correcting an opening balance keeps its payment and splits the rest again'
 test('the receipt sheet shares the receipt', async () => {
   const app = await renderLedger(SALE_ROUTE);
 
-  await pressControl('button', 'Mais opções');
-  await pressControl('button', 'Enviar comprovante');
-  await pressControl('button', 'Compartilhar');
+  await pressControl('Mais opções');
+  await pressControl('Enviar comprovante');
+  await pressControl('Compartilhar');
 
   expect(app.sharedTexts).toEqual([expect.stringMatching(/Falta pagar: R\$\s100,00/)]);
 });

@@ -94,6 +94,32 @@ test('closing a filled form asks first, and stays when she cancels', async () =>
   expect(screen.getByText('Kit de presente')).toBeOnTheScreen();
 });
 
+test('closing the form asks first when it has only a new customer', async () => {
+  const app = await renderApp({ route: '/sales/new', scenario: 'empty' });
+  await pressControl('Nova cliente');
+  await fillField('Nome', 'Lia Duarte');
+  await pressControl('Continuar');
+  await pressControl('Voltar para a tela');
+
+  await pressControl('Fechar');
+
+  expect(app.confirmations).toMatchObject([{ title: 'Sair sem salvar?' }]);
+});
+
+test.each([
+  ['Dar desconto', 'Valor do desconto'],
+  ['Recebi uma entrada', 'Quanto você recebeu?'],
+])('dismissing the sheet of "%s" with a typed amount asks first', async (buttonName, fieldLabel) => {
+  const app = await fillCustomSale();
+  await pressControl('Fiado', 'radio');
+  await pressControl(buttonName);
+  await fillField(fieldLabel, '30');
+
+  await pressControl('Voltar para a tela');
+
+  expect(app.confirmations).toMatchObject([{ title: 'Sair sem salvar?' }]);
+});
+
 test('backing out of a conversion leaves the order new and creates no customer', async () => {
   const app = await renderApp({ route: `/orders/${ORDER_ID}` });
   const customers = app.server.listDocuments(app.accountId, 'customers');

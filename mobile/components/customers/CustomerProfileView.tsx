@@ -1,4 +1,4 @@
-import { getFirstName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { HistoryEntry } from '../../lib/customers/customerHistory';
@@ -29,7 +29,7 @@ export function CustomerProfileView({ profile }: { profile: CustomerProfile }): 
   const [tab, setTab] = useState<ProfileTab>('history');
   const { openMenu, addOpeningBalance } = useProfileActions(profile);
   const customerId = profile.customer.id;
-  const firstName = getFirstName(profile.customer.name);
+  const shortName = getShortName(profile.customer.name);
 
   const barActions = (
     <>
@@ -61,7 +61,7 @@ export function CustomerProfileView({ profile }: { profile: CustomerProfile }): 
         <Button
           variant="secondary"
           icon="plus"
-          label={firstName ? `Nova venda para ${firstName}` : 'Nova venda'}
+          label={shortName ? `Nova venda para ${shortName}` : 'Nova venda'}
           onPress={() => router.navigate(routes.newSale({ customerId }))}
         />
       }

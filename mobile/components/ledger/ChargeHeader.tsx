@@ -1,6 +1,6 @@
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPixKey } from '@freguesia/domain/pixKey';
-import { getFirstName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Charge } from '../../lib/ledger/charge';
@@ -30,7 +30,7 @@ function formatChargeTitle({ customer, receivables }: Debt): string {
     firstReceivable && receivables.length === 1
       ? describeInstalment(firstReceivable.sale, firstReceivable.instalment)
       : `${receivables.length} parcelas`;
-  return `Cobrar ${getFirstName(customer?.name ?? '') || 'cliente'} · ${instalmentsText}`;
+  return `Cobrar ${getShortName(customer?.name ?? '') || 'cliente'} · ${instalmentsText}`;
 }
 
 /** Returns the largest size at which `amountCents` fits beside the QR code on a 320-point screen. */

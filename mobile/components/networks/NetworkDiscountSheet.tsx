@@ -24,9 +24,8 @@ export function NetworkDiscountSheet({ network, savedDiscountPct }: NetworkDisco
   const { createId } = useServices();
   const { closeSheet } = useCurrentSheet();
   const saveMutation = useSaveMutation();
-  const [discountText, setDiscountText] = useState(
-    savedDiscountPct === null ? '' : formatDiscountPct(savedDiscountPct),
-  );
+  const savedText = savedDiscountPct === null ? '' : formatDiscountPct(savedDiscountPct);
+  const [discountText, setDiscountText] = useState(savedText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const discount = parseDiscountPct(discountText);
   const costCents = 'value' in discount ? calculateCostCents(EXAMPLE_PRICE_CENTS, discount.value) : null;
@@ -49,7 +48,11 @@ export function NetworkDiscountSheet({ network, savedDiscountPct }: NetworkDisco
   }
 
   return (
-    <Sheet title={network.name} subtitle="Quanto de desconto você tem sobre o preço da revista?">
+    <Sheet
+      title={network.name}
+      subtitle="Quanto de desconto você tem sobre o preço da revista?"
+      hasChanges={discountText !== savedText}
+    >
       <TextField
         label="Seu desconto"
         suffix="%"

@@ -2,7 +2,7 @@ import type { Order, OrderStatus } from '@freguesia/domain/documents/order';
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
-import { getFirstName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -79,7 +79,7 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
       {isNew && !customer && (
         <Notice
           icon="user-plus"
-          message={`${getFirstName(order.shopperName) || order.shopperName} entra nas suas clientes ao salvar a venda.`}
+          message={`${getShortName(order.shopperName) || order.shopperName} entra nas suas clientes ao salvar a venda.`}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { COOLDOWN_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { getFirstName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
 import { useStoreUrl } from '../../lib/account/dataHooks';
 import { buildReminderMessage } from '../../lib/repurchase/reminderMessage';
@@ -15,7 +15,7 @@ export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement 
   const returnText = card.status === 'upcoming' ? 'na hora de repor' : `em\u00a0${COOLDOWN_DAYS}\u00a0dias`;
   return (
     <MessageSheet
-      title={`Lembrar ${getFirstName(customer.name)}`}
+      title={`Lembrar ${getShortName(customer.name)}`}
       recipient={customer}
       initialText={buildReminderMessage(card, storeUrl)}
       footnote={`Se não comprar, lembramos você de novo ${returnText}.`}

@@ -26,7 +26,7 @@ export function DownPaymentSheet({ totalCents, downPayment, onSubmit }: DownPaym
     (amountCents) => amountCents < totalCents,
     `A entrada precisa ser menor que ${formatMoney(totalCents)}.`,
   );
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ amountCents: amountField })),
     defaultValues: { amountCents: downPayment ? formatAmount(downPayment.amountCents) : '' },
   });
@@ -37,7 +37,11 @@ export function DownPaymentSheet({ totalCents, downPayment, onSubmit }: DownPaym
   }
 
   return (
-    <Sheet title="Entrada" subtitle={`A venda é de ${formatMoney(totalCents)}. O resto vai para as parcelas.`}>
+    <Sheet
+      title="Entrada"
+      subtitle={`A venda é de ${formatMoney(totalCents)}. O resto vai para as parcelas.`}
+      hasChanges={formState.isDirty}
+    >
       <FormTextField control={control} name="amountCents" kind="money" label="Quanto você recebeu?" />
       <ChipGroup label="Forma da entrada" options={PAYMENT_METHOD_OPTIONS} value={method} onChange={setMethod} />
       <ButtonRow>

@@ -26,7 +26,7 @@ export function SaleDiscountSheet({ subtotalCents, discountCents, onSubmit }: Sa
     (amountCents) => amountCents <= subtotalCents,
     `O desconto vai até ${formatMoney(subtotalCents)}.`,
   );
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ amount: makeFieldOptional(amountField) })),
     defaultValues: { amount: discountCents > 0 ? formatAmount(discountCents) : '' },
   });
@@ -40,13 +40,19 @@ export function SaleDiscountSheet({ subtotalCents, discountCents, onSubmit }: Sa
   }
 
   return (
-    <Sheet title="Desconto" subtitle={`Os produtos somam ${formatMoney(subtotalCents)}.`}>
+    <Sheet
+      title="Desconto"
+      subtitle={`Os produtos somam ${formatMoney(subtotalCents)}.`}
+      hasChanges={formState.isDirty}
+    >
       <FormTextField control={control} name="amount" kind="money" label="Valor do desconto" />
       <ChipGroup
         label="Desconto em porcentagem"
         options={PERCENT_OPTIONS}
         value={PERCENT_OPTIONS.find(({ value }) => formatPercentAmount(value) === amountText)?.value ?? null}
-        onChange={(percent) => setValue('amount', formatPercentAmount(percent), { shouldValidate: true })}
+        onChange={(percent) =>
+          setValue('amount', formatPercentAmount(percent), { shouldDirty: true, shouldValidate: true })
+        }
       />
       <ButtonRow>
         {discountCents > 0 && <Button variant="secondary" label="Tirar desconto" onPress={() => submitDiscount(0)} />}

@@ -8,7 +8,7 @@ import {
   type SaleFields,
 } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
-import type { InstalmentBalance } from '@freguesia/domain/sales/saleBalance';
+import { findLatestPayment, type InstalmentBalance } from '@freguesia/domain/sales/saleBalance';
 
 export const PAYMENT_METHOD_PHRASES: Record<PaymentMethod, string> = {
   pix: 'por Pix',
@@ -60,9 +60,9 @@ export function describePayment({ paidDate, method }: Payment, today: CalendarDa
 
 /** "Paga em 9 de dez, por Pix" or "Venceu em 9 de jan". A partial payment adds a line, "Falta R$ 13,34". */
 export function describeInstalmentStatus(instalment: InstalmentBalance, today: CalendarDate): string {
-  const { dueDate, balanceCents, payments } = instalment;
+  const { dueDate, balanceCents } = instalment;
   const dueText = `${dueDate < today ? 'Venceu' : 'Vence'} ${formatDatePhrase(dueDate, today)}`;
-  const lastPayment = payments.at(-1);
+  const lastPayment = findLatestPayment(instalment);
   if (!lastPayment) return dueText;
   return balanceCents > 0
     ? `${dueText}\nFalta ${formatMoney(balanceCents)}`

@@ -4,7 +4,7 @@ import type { Payment, PaymentMethod, Sale } from '@freguesia/domain/documents/s
 import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
-import { listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
+import { findLatestPayment, listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
 import type { NewPayment, SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
 import type { MutationDraft } from '../sync/syncState';
@@ -44,7 +44,7 @@ function describeReceivedPayment({ amountCents, method }: NewPayment): string {
 
 /** Returns the sale's own method or, on credit, that of its latest payment, or else Pix. */
 export function getDefaultPaymentMethod(sale: Sale): PaymentMethod {
-  return sale.method === 'credit' ? (sale.payments.at(-1)?.method ?? 'pix') : sale.method;
+  return sale.method === 'credit' ? (findLatestPayment(sale)?.method ?? 'pix') : sale.method;
 }
 
 export function listPaymentParts(sales: readonly Sale[], paymentId: string): PaymentPart[] {

@@ -60,3 +60,12 @@ test('buildReceipt states that a paid sale is paid', () => {
 test('buildReceipt does not call an opening balance a purchase', () => {
   assert.match(buildTestReceipt(createOpeningBalanceFixture()), /comprovante do seu saldo anterior/);
 });
+
+test('buildReceipt dates a paid instalment by its latest payment, not by the last one recorded', () => {
+  const payments = [
+    createPaymentFixture({ amountCents: 8000, paidDate: '2027-01-30' }),
+    createPaymentFixture({ paymentId: 'payment-2', amountCents: 2000, paidDate: '2027-01-15' }),
+  ];
+
+  assert.match(buildTestReceipt(createSaleFixture({ payments })), /pago em 30\/01\/2027/);
+});

@@ -6,6 +6,7 @@ import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 import {
   calculateBalanceCents,
   calculatePaidCents,
+  findLatestPayment,
   listInstalmentBalances,
   type InstalmentBalance,
 } from '@freguesia/domain/sales/saleBalance';
@@ -42,9 +43,10 @@ function formatProductLine(line: SaleLine): string {
   return `${line.quantity} × ${line.name}: ${amountCents === 0 ? 'brinde' : formatMoney(amountCents)}`;
 }
 
-function formatInstalmentStatus({ dueDate, balanceCents, payments }: InstalmentBalance): string {
+function formatInstalmentStatus(instalment: InstalmentBalance): string {
+  const { dueDate, balanceCents } = instalment;
   const dueText = `vencimento em ${formatNumericDate(dueDate)}`;
-  const lastPayment = payments.at(-1);
+  const lastPayment = findLatestPayment(instalment);
   if (!lastPayment) return dueText;
   if (balanceCents > 0) return `${dueText}, falta ${formatMoney(balanceCents)}`;
   return `pago em ${formatNumericDate(lastPayment.paidDate)}, ${PAYMENT_METHOD_PHRASES[lastPayment.method]}`;

@@ -1,4 +1,5 @@
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
+import { findLatestPayment } from '@freguesia/domain/sales/saleBalance';
 import { useCustomer } from '../account/dataHooks';
 import { useSaveMutation } from '../account/useSaveMutation';
 import { usePickDate } from '../overlays/datePickerContext';
@@ -32,7 +33,7 @@ export function useInstalmentActions(receivable: Receivable): InstalmentActions 
 
   return {
     togglePaid() {
-      const closingPayment = instalment.balanceCents === 0 ? instalment.payments.at(-1) : undefined;
+      const closingPayment = instalment.balanceCents === 0 ? findLatestPayment(instalment) : undefined;
       return saveChange(
         closingPayment
           ? buildRemovePaymentChange(customerName, [

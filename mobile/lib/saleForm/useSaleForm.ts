@@ -36,7 +36,8 @@ export function useSaleForm({ buildInitialDraft, editedSale, buildMutation, onSa
   const [initialDraft] = useState(buildInitialDraft);
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { allowLeaving } = useLeaveGuard(draft !== initialDraft && draft.lines.length > 0);
+  const hasNewCustomer = draft.customer !== null && !('id' in draft.customer);
+  const { allowLeaving } = useLeaveGuard(draft !== initialDraft && (draft.lines.length > 0 || hasNewCustomer));
   const errors = validateDraft(draft, editedSale ? calculatePaidCents(editedSale) : 0);
   // A missing customer or product is an error only once she tries to save.
   const showsErrors = isSubmitted || (draft.customer !== null && draft.lines.length > 0);

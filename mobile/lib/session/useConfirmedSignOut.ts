@@ -1,6 +1,6 @@
 import { formatCount } from '@freguesia/domain/text';
 import { useSignedInAccount } from '../account/syncHooks';
-import { useFailedPhotoCount } from '../catalog/photoHooks';
+import { usePhotoSync } from '../catalog/photoHooks';
 import { useServices } from '../servicesContext';
 import { useSession } from './sessionContext';
 
@@ -9,10 +9,11 @@ export function useConfirmedSignOut(): () => Promise<void> {
   const { signOut } = useSession();
   const { sync } = useSignedInAccount();
   const { device } = useServices();
-  const failedPhotoCount = useFailedPhotoCount();
+  const { uploads } = usePhotoSync();
 
   return async () => {
-    const unsentCount = sync.store.getState().unsentMutations.length + failedPhotoCount;
+    const unsentPhotoCount = Object.values(uploads.store.getState()).filter(Boolean).length;
+    const unsentCount = sync.store.getState().unsentMutations.length + unsentPhotoCount;
     const unsentText = formatCount(
       unsentCount,
       'alteração ainda não foi enviada e será perdida',

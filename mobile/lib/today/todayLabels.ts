@@ -5,12 +5,12 @@ import type { Order } from '@freguesia/domain/documents/order';
 import { formatMoney } from '@freguesia/domain/money';
 import { getProductName } from '@freguesia/domain/repurchase/latestPurchases';
 import { getDueDate } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { formatGreeting, formatList, getFirstName } from '@freguesia/domain/text';
+import { formatGreeting, formatList, getShortName } from '@freguesia/domain/text';
 import type { RepurchaseCard } from '../repurchase/repurchaseCards';
 
 /** "Bom dia, Márcia", by the phone's hour at `now`. */
 export function formatDayGreeting(displayName: string, now: number): string {
-  return [getSalutation(new Date(now).getHours()), getFirstName(displayName)].filter(Boolean).join(', ');
+  return [getSalutation(new Date(now).getHours()), getShortName(displayName)].filter(Boolean).join(', ');
 }
 
 function getSalutation(hour: number): string {
@@ -20,7 +20,7 @@ function getSalutation(hour: number): string {
 
 /** "Renata e Bia · R$ 318,50". */
 export function describeNewOrders(orders: readonly Order[]): string {
-  const names = new Set(orders.map(({ shopperName }) => getFirstName(shopperName) || shopperName));
+  const names = new Set(orders.map(({ shopperName }) => getShortName(shopperName) || shopperName));
   return `${formatList(Array.from(names), 2)} · ${formatMoney(sumBy(orders, (order) => order.totalCents))}`;
 }
 
