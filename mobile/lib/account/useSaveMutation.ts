@@ -23,7 +23,7 @@ export function useSaveMutation(): SaveMutation {
 
   return async function saveMutation(drafts: Drafts, feedback?: SaveFeedback): Promise<boolean> {
     try {
-      for (const draft of [drafts].flat()) await sync.enqueueMutation(draft);
+      await sync.enqueueMutations([drafts].flat());
     } catch (error) {
       showToast({ message: describeSaveError(error), isError: true });
       return false;

@@ -10,7 +10,7 @@ function isLiveDocument<Document extends object>(document: Document): document i
 export function listLiveDocuments<Document extends object>(
   collection: ReadonlyMap<string, Document>,
 ): Live<Document>[] {
-  return Array.from(collection.values()).filter(isLiveDocument);
+  return [...collection.values()].filter(isLiveDocument);
 }
 
 export function findLiveDocument<Document extends object>(

@@ -16,5 +16,9 @@ export function memoizeSelector<Key extends object, Rest extends unknown[], Resu
 }
 
 export function haveIdenticalItems(left: readonly unknown[], right: readonly unknown[]): boolean {
-  return left.length === right.length && left.every((item, index) => item === right[index]);
+  if (left.length !== right.length) return false;
+  for (let index = 0; index < left.length; index++) {
+    if (left[index] !== right[index]) return false;
+  }
+  return true;
 }

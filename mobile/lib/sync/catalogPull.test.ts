@@ -68,3 +68,18 @@ test('a new catalogVersion fetches only the changed products', async (context) =
   assert.deepEqual(pulledIds, ['aurora', 'aurora_2']);
   assert.equal(store.getState().collections.networkProducts.get('aurora_2')?.retired, true);
 });
+
+test('the first sync is not ready before the linked products have arrived', async (context) => {
+  const { startSync, server, advanceTime } = createSyncHarness(context, CATALOGS);
+  server.setMode('unreachable');
+  const sync = await startSync();
+  const productCountsWhenReady = [];
+  sync.store.subscribe(({ loadStatus, collections }) => {
+    if (loadStatus === 'ready') productCountsWhenReady.push(collections.networkProducts.size);
+  });
+
+  server.setMode('online');
+  await advanceTime(60_000);
+
+  assert.equal(productCountsWhenReady[0], 2);
+});

@@ -117,3 +117,14 @@ test("clearStorage removes the account's cache and queue, and no other key", asy
 
   assert.deepEqual([...storedItems.keys()], otherKeys);
 });
+
+test('enqueueMutations stores none of the drafts when one does not fit', async (context) => {
+  const { startSync, setOnline } = createSyncHarness(context);
+  const sync = await startSync();
+  await setOnline(false);
+  const drafts = [buildPaymentDraft('sale-1', 6000, 'payment-1'), buildPaymentDraft('sale-1', 6000, 'payment-2')];
+
+  await assert.rejects(sync.enqueueMutations(drafts), { errorCode: 'paymentExceedsBalance' });
+
+  assert.deepEqual(sync.store.getState().unsentMutations, []);
+});

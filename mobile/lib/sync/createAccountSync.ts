@@ -13,7 +13,7 @@ import { createRetryingTask, MAX_BACKOFF_MS } from './retryingTask';
 import { createStopSignal } from './stopSignal';
 import { removeAccountKeys } from './storageKeys';
 import type { ApplyWrite, SyncContext } from './syncContext';
-import { buildDocumentPath, type AccountSync } from './syncState';
+import { buildDocumentPath, type AccountSync, type MutationDraft } from './syncState';
 import { createSyncStore, setChangedFields } from './syncStore';
 import type { SyncTransport } from './syncTransport';
 
@@ -82,11 +82,14 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
     if (stopSignal.isStopped()) return;
     const unsentMutations = queue.listMutations();
     const collections = overlay.buildCollections(unsentMutations);
+    const loadingNetworkIds = listLoadingNetworkIds(collections, cache);
+    // The first sync includes the catalogs, since costs and reminders depend on them.
+    const isCatalogPending = store.getState().loadStatus === 'firstSync' && loadingNetworkIds.length > 0;
     setChangedFields(store, {
       collections,
-      loadStatus: collectionPull.isCacheComplete() ? 'ready' : 'firstSync',
+      loadStatus: collectionPull.isCacheComplete() && !isCatalogPending ? 'ready' : 'firstSync',
       pulledDocumentCount: collectionPull.getPulledDocumentCount(),
-      loadingNetworkIds: listLoadingNetworkIds(collections, cache),
+      loadingNetworkIds,
       unsentMutations,
       documentStatuses: buildDocumentStatuses(unsentMutations),
       invalidDocumentPaths: COLLECTION_NAMES.flatMap((name) =>
@@ -112,12 +115,23 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
     const result = lastQueueChange.then(async () => {
       await loadTask.waitForRun();
       if (!isLoaded || stopSignal.isStopped()) throw new CodedError('storageFailed', 'The mutation queue is not open');
-      await change();
-      publishState();
-      requestPush();
+      try {
+        await change();
+      } finally {
+        publishState();
+        requestPush();
+      }
     });
     lastQueueChange = Promise.allSettled([result]);
     return result;
+  }
+
+  function enqueueMutations(drafts: readonly MutationDraft[]): Promise<void> {
+    return changeQueue(async () => {
+      const mutations = drafts.map((draft) => buildMutation(draft, createId(), clock.now()));
+      overlay.checkWrites(mutations.flatMap((mutation) => mutation.writes));
+      for (const mutation of mutations) await queue.appendMutation(mutation);
+    });
   }
 
   function syncNow(): void {
@@ -143,12 +157,8 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
 
   return {
     store,
-    enqueueMutation: (draft) =>
-      changeQueue(() => {
-        const mutation = buildMutation(draft, createId(), clock.now());
-        overlay.checkWrites(mutation.writes);
-        return queue.appendMutation(mutation);
-      }),
+    enqueueMutation: (draft) => enqueueMutations([draft]),
+    enqueueMutations,
     retryMutation: (mutationId) => changeQueue(() => queue.clearFailure(mutationId)),
     listDependentMutations: (mutationId) => listDependentMutations(queue.listMutations(), mutationId),
     discardMutation: (mutationId) => changeQueue(() => queue.removeFailed(mutationId)),

@@ -56,6 +56,8 @@ export interface AccountSync {
    * when a write does not fit the local state (a `WriteErrorCode`) or cannot be stored (`storageFailed`).
    */
   enqueueMutation(draft: MutationDraft): Promise<void>;
+  /** For a bulk action: checks all of `drafts` first, and updates `collections` once. Full storage can stop it halfway. */
+  enqueueMutations(drafts: readonly MutationDraft[]): Promise<void>;
   retryMutation(mutationId: string): Promise<void>;
   /** Returns the later mutations that `mutationId` holds back. */
   listDependentMutations(mutationId: string): QueuedMutation[];
