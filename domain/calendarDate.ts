@@ -48,8 +48,12 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   return toCalendarDate(addMonthsToDate(toLocalDate(date), monthCount));
 }
 
+export function getMonthStartDate(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
 export function getMonthPeriod(date: CalendarDate): Period {
-  const startDate = `${date.slice(0, 7)}-01`;
+  const startDate = getMonthStartDate(date);
   return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
 }
 

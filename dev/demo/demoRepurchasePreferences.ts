@@ -1,9 +1,5 @@
 import { addDays, type CalendarDate } from '@freguesia/domain/calendarDate';
-import {
-  buildRepurchasePreferenceId,
-  repurchasePreferenceSchema,
-  type RepurchasePreference,
-} from '@freguesia/domain/documents/customer';
+import { buildNewRepurchasePreference, type RepurchasePreference } from '@freguesia/domain/documents/customer';
 import { DEMO_PRODUCT_REFS } from './demoCatalog';
 
 export function buildDemoRepurchasePreferences(today: CalendarDate): RepurchasePreference[] {
@@ -33,8 +29,5 @@ export function buildDemoRepurchasePreferences(today: CalendarDate): RepurchaseP
     { customerId: 'sonia-alves', productRef: DEMO_PRODUCT_REFS.soapBox, reminderDates: [addDays(today, -1)] },
     { customerId: 'vera-campos', productRef: DEMO_PRODUCT_REFS.nightCream, reminderDates: [addDays(today, -3)] },
   ];
-  return preferences.map((preference) => ({
-    ...repurchasePreferenceSchema.parse(preference),
-    id: buildRepurchasePreferenceId(preference.customerId, preference.productRef),
-  }));
+  return preferences.map(buildNewRepurchasePreference);
 }

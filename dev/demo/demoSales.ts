@@ -4,10 +4,11 @@ import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { buildOpeningBalance } from '@freguesia/domain/sales/buildSale';
 import { applySaleCommand, type NewPayment } from '@freguesia/domain/sales/saleCommands';
+import { buildProductLine } from '@freguesia/mobile/lib/saleForm/saleDraft';
 import { DEMO_PRODUCT_REFS, type DemoProductKey } from './demoCatalog';
 import { RECURRING_PURCHASES, SINGLE_PURCHASES, type DemoPurchase } from './demoPurchases';
 import { createRandom } from './random';
-import { buildInstant, buildSaleLine, buildScenarioSale, payDueInstalments, type SaleScenario } from './saleScenario';
+import { buildInstant, buildScenarioSale, payDueInstalments, type SaleScenario } from './saleScenario';
 
 const HISTORY_DAY_COUNT = 183;
 
@@ -20,7 +21,7 @@ export function buildDemoLines(productKeys: DemoProductKey[], products: CatalogP
   return [...groupBy(productKeys, (key) => DEMO_PRODUCT_REFS[key])].map(([productRef, repeatedKeys]) => {
     const product = products.find((candidate) => candidate.productRef === productRef);
     if (!product) throw new Error(`products has no productRef ${productRef}`);
-    return buildSaleLine(product, repeatedKeys.length);
+    return buildProductLine(product, repeatedKeys.length);
   });
 }
 

@@ -1,13 +1,13 @@
 import { addDays, toCalendarDate } from '@freguesia/domain/calendarDate';
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import {
-  buildRepurchasePreferenceId,
-  repurchasePreferenceSchema,
+  buildNewRepurchasePreference,
   type Customer,
   type RepurchasePreference,
 } from '@freguesia/domain/documents/customer';
 import type { Order } from '@freguesia/domain/documents/order';
 import type { Sale, SaleMethod } from '@freguesia/domain/documents/sale';
+import { buildProductLine } from '@freguesia/mobile/lib/saleForm/saleDraft';
 import type { DemoAccountData, DemoOptions } from './accountData';
 import { buildDemoAccountDocument } from './demoAccount';
 import { listCatalogProducts } from './demoCatalog';
@@ -15,7 +15,7 @@ import { buildOrderContents } from './demoOrders';
 import { generateCatalog } from './generatedCatalog';
 import { generateCustomer } from './generatedCustomers';
 import { createRandom, type Random } from './random';
-import { buildInstant, buildSaleLine, buildScenarioSale } from './saleScenario';
+import { buildInstant, buildScenarioSale } from './saleScenario';
 
 export interface AccountSize {
   customerCount: number;
@@ -102,7 +102,7 @@ function generateSale(random: Random, customerId: string, products: CatalogProdu
       customerId,
       date,
       method: random.pickItem(SALE_METHODS),
-      lines: [...soldProducts].map((product) => buildSaleLine(product, random.nextBoolean(0.15) ? 2 : 1)),
+      lines: [...soldProducts].map((product) => buildProductLine(product, random.nextBoolean(0.15) ? 2 : 1)),
       discountCents: random.nextBoolean(0.1) ? 300 : 0,
       downPaymentCents: random.nextBoolean(0.2) ? 1000 : 0,
       instalmentCount: random.pickSkewedItem([2, 3, 1, 4, 6]),
@@ -137,11 +137,8 @@ function buildReminderPreferences(sales: Sale[]): RepurchasePreference[] {
   for (const { customerId, date, lines } of sales) {
     const productRef = lines[0]?.productRef;
     if (!productRef) continue;
-    const id = buildRepurchasePreferenceId(customerId, productRef);
-    preferences.set(id, {
-      ...repurchasePreferenceSchema.parse({ customerId, productRef, reminderDates: [addDays(date, -2)] }),
-      id,
-    });
+    const preference = buildNewRepurchasePreference({ customerId, productRef, reminderDates: [addDays(date, -2)] });
+    preferences.set(preference.id, preference);
   }
   return [...preferences.values()];
 }

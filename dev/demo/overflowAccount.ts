@@ -38,7 +38,7 @@ export function buildOverflowAccount({ now, photoBaseUrl }: DemoOptions): DemoAc
     orders: demo.orders.map((order) => ({
       ...order,
       shopperName: extendPersonName(order.shopperName),
-      note: order.note && truncateText(LONG_NOTE, MAX_ORDER_NOTE_LENGTH),
+      note: order.note && sliceText(LONG_NOTE, MAX_ORDER_NOTE_LENGTH),
     })),
   };
 }
@@ -73,20 +73,20 @@ function buildOverflowCatalog(photoBaseUrl: string): DemoCatalog {
 }
 
 function extendPersonName(name: string): string {
-  return truncateText(`${name} de Albuquerque Vasconcelos Cavalcanti Bittencourt do Nascimento`, MAX_NAME_LENGTH);
+  return sliceText(`${name} de Albuquerque Vasconcelos Cavalcanti Bittencourt do Nascimento`, MAX_NAME_LENGTH);
 }
 
 function extendProductName(name: string): string {
-  return truncateText(
+  return sliceText(
     `${name} Edição Especial de Aniversário com Ativos da Amazônia, Fórmula Ultraconcentrada e Embalagem para Presente`,
     MAX_PRODUCT_NAME_LENGTH,
   );
 }
 
 function extendBrand(brand: string): string {
-  return truncateText(`${brand} Cosméticos, Perfumaria e Utilidades do Brasil`, MAX_BRAND_LENGTH);
+  return sliceText(`${brand} Cosméticos, Perfumaria e Utilidades do Brasil`, MAX_BRAND_LENGTH);
 }
 
-function truncateText(text: string, maxLength: number): string {
+function sliceText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).trim();
 }

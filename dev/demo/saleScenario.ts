@@ -1,6 +1,5 @@
 import { addMonths, toLocalDate, type CalendarDate } from '@freguesia/domain/calendarDate';
-import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
-import type { Sale, SaleFields, SaleLine } from '@freguesia/domain/documents/sale';
+import type { Sale, SaleFields } from '@freguesia/domain/documents/sale';
 import { buildSale } from '@freguesia/domain/sales/buildSale';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 import { listUnpaidInstalments } from '@freguesia/domain/sales/saleBalance';
@@ -15,11 +14,6 @@ export interface SaleScenario extends Pick<Sale, 'id' | 'customerId' | 'date' | 
   firstDueDate?: CalendarDate;
   /** Each instalment due up to this date was paid on its due date. */
   paidThroughDate: CalendarDate;
-}
-
-export function buildSaleLine(product: CatalogProduct, quantity: number): SaleLine {
-  const { productRef, name, priceCents, costCents, repurchaseDays } = product;
-  return { productRef, name, quantity, unitPriceCents: priceCents, unitCostCents: costCents, repurchaseDays };
 }
 
 /** Returns the epoch milliseconds of a time on `date`, in the runtime's time zone. */

@@ -9,7 +9,7 @@ export interface LoggedAction extends MutationDraft {
   /** Its mutation's id. */
   id: string;
   phoneIndex: number;
-  /** `unknown` while a save or a discard has not returned, and for good if the app is killed meanwhile. */
+  /** `unknown` while a save or a discard has not returned, and permanently if the app is killed meanwhile. */
   status: 'unknown' | 'confirmed' | 'rejected' | 'discarded';
 }
 

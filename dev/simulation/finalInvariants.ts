@@ -33,14 +33,14 @@ export async function listDivergences(backend: SimulationBackend, states: SyncSt
   });
 }
 
-/** Returns whether `other` rightly makes the server hold less of the payment than `command` asked for. */
+/** Returns whether `other` legitimately makes the server hold less of the payment than `command` asked for. */
 function canReducePayment(command: SaleCommand, other: SaleCommand): boolean {
   if (other.name === 'removePayment') return 'payment' in command && other.paymentId === command.payment.paymentId;
   // Two payments of one instalment count once.
   return command.name === 'markInstalmentPaid' && other !== command && 'payment' in other;
 }
 
-function findPaymentProblem(write: Write, sale: StoredDocument | undefined, appliedWrites: Write[]): string | null {
+function findPaymentViolation(write: Write, sale: StoredDocument | undefined, appliedWrites: Write[]): string | null {
   const payment = getNewPayment(write);
   const serverCents = payment && sumPaymentCents(sale, payment.paymentId);
   if (write.type !== 'saleCommand' || !payment || serverCents === undefined) return null;
@@ -56,12 +56,12 @@ function findPaymentProblem(write: Write, sale: StoredDocument | undefined, appl
   return serverCents < expectedCents && !canBeReduced ? 'lost its payment' : null;
 }
 
-function findWriteProblem(write: Write, document: StoredDocument | undefined, appliedWrites: Write[]): string | null {
+function findWriteViolation(write: Write, document: StoredDocument | undefined, appliedWrites: Write[]): string | null {
   if (appliedWrites.includes(write)) {
     if (!document) return 'lost its document';
     if (write.type === 'delete' && !isTombstone(document)) return 'deleted a document that returned';
   }
-  return findPaymentProblem(write, document, appliedWrites);
+  return findPaymentViolation(write, document, appliedWrites);
 }
 
 /** Checks the server against `actions`, once the queues are empty and every failed mutation has been discarded. */
@@ -71,12 +71,12 @@ export async function listServerViolations(backend: SimulationBackend, actions: 
   const appliedWrites = actions.filter((_, index) => appliedFlags[index]).flatMap(({ writes }) => writes);
 
   return actions.flatMap((action, index) => {
-    const problems = action.writes.map((write) =>
-      findWriteProblem(write, serverDocuments.get(buildKeyPath(write)), appliedWrites),
+    const violations = action.writes.map((write) =>
+      findWriteViolation(write, serverDocuments.get(buildKeyPath(write)), appliedWrites),
     );
     if (action.status !== 'unknown' && appliedFlags[index] !== (action.status === 'confirmed')) {
-      problems.push(`was ${action.status} but is ${appliedFlags[index] ? 'applied' : 'not applied'}`);
+      violations.push(`was ${action.status} but is ${appliedFlags[index] ? 'applied' : 'not applied'}`);
     }
-    return problems.filter(Boolean).map((problem) => `${describeAction(action)} ${problem}`);
+    return violations.filter(Boolean).map((violation) => `${describeAction(action)} ${violation}`);
   });
 }

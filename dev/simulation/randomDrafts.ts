@@ -1,10 +1,10 @@
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
-import { isTombstone, type Tombstone } from '@freguesia/domain/documents/tombstone';
 import { createSaleLineFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import type { InstalmentPlan } from '@freguesia/domain/instalments';
 import { calculateBalanceCents, listUnpaidInstalments } from '@freguesia/domain/sales/saleBalance';
 import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import { listLiveDocuments } from '@freguesia/mobile/lib/selectors/liveDocuments';
 import type { MutationDraft } from '@freguesia/mobile/lib/sync/syncState';
 import type { Random } from '../demo/random';
 import {
@@ -17,10 +17,6 @@ import {
   buildRenameDraft,
   buildSaleDraft,
 } from './mutationDrafts';
-
-function listLive<Fields extends object>(documents: ReadonlyMap<string, Fields>): Exclude<Fields, Tombstone>[] {
-  return [...documents.values()].filter((document): document is Exclude<Fields, Tombstone> => !isTombstone(document));
-}
 
 /** Calls one of the functions, with a probability proportional to its weight. */
 export function runWeightedChoice<Result>(random: Random, choices: [weight: number, run: () => Result][]): Result {
@@ -56,11 +52,11 @@ function generateSaleCommand(random: Random, sale: Sale): SaleCommand {
 
 /** Returns an action that a screen showing `collections` could offer. */
 export function generateDraft(random: Random, collections: Collections): MutationDraft {
-  const customers = listLive(collections.customers);
-  const sales = listLive(collections.sales);
-  const orders = listLive(collections.orders).filter(({ status }) => status === 'new');
+  const customers = listLiveDocuments(collections.customers);
+  const sales = listLiveDocuments(collections.sales);
+  const orders = listLiveDocuments(collections.orders).filter(({ status }) => status === 'new');
   const pickId = (documents: { id: string }[]): string => random.pickItem(documents).id;
-  const weighIfAny = (documents: unknown[], weight: number): number => (documents.length > 0 ? weight : 0);
+  const getWeightIfAny = (documents: unknown[], weight: number): number => (documents.length > 0 ? weight : 0);
 
   function generateCommandDraft(): MutationDraft {
     const sale = random.pickItem(sales);
@@ -79,13 +75,13 @@ export function generateDraft(random: Random, collections: Collections): Mutatio
 
   return runWeightedChoice(random, [
     [3, () => buildCustomerDraft(random.nextUuid())],
-    [weighIfAny(customers, 2), () => buildRenameDraft(pickId(customers), `Cliente ${random.nextInteger(1, 999)}`)],
-    [weighIfAny(customers, 3), generateSaleDraft],
-    [weighIfAny(customers, 1), () => buildDeleteDraft('customers', pickId(customers))],
+    [getWeightIfAny(customers, 2), () => buildRenameDraft(pickId(customers), `Cliente ${random.nextInteger(1, 999)}`)],
+    [getWeightIfAny(customers, 3), generateSaleDraft],
+    [getWeightIfAny(customers, 1), () => buildDeleteDraft('customers', pickId(customers))],
     [customers.length > 1 ? 1 : 0, generateMergeDraft],
-    [weighIfAny(sales, 14), generateCommandDraft],
-    [weighIfAny(sales, 1), () => buildDeleteDraft('sales', pickId(sales))],
-    [weighIfAny(orders, 4), () => buildConversionDraft(pickId(orders), random.nextUuid())],
-    [weighIfAny(orders, 1), () => buildDeleteDraft('orders', pickId(orders))],
+    [getWeightIfAny(sales, 14), generateCommandDraft],
+    [getWeightIfAny(sales, 1), () => buildDeleteDraft('sales', pickId(sales))],
+    [getWeightIfAny(orders, 4), () => buildConversionDraft(pickId(orders), random.nextUuid())],
+    [getWeightIfAny(orders, 1), () => buildDeleteDraft('orders', pickId(orders))],
   ]);
 }

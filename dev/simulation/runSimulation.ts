@@ -34,7 +34,7 @@ export async function runSimulation(options: SimulationOptions): Promise<Simulat
   const { backend, random, stepCount, maxPauseMs } = options;
   const actions: LoggedAction[] = [];
   const violations = new Set<string>();
-  const report = (messages: string[]): void => messages.forEach((message) => violations.add(message));
+  const addViolations = (messages: string[]): void => messages.forEach((message) => violations.add(message));
   const polling = { intervalMs: maxPauseMs / 4, timeoutMs: maxPauseMs * 200 };
   const networks = [await backend.createNetwork(), await backend.createNetwork()];
   const phones = networks.map((network, phoneIndex) =>
@@ -43,7 +43,7 @@ export async function runSimulation(options: SimulationOptions): Promise<Simulat
       network,
       random,
       maxStorageLatencyMs: maxPauseMs / 50,
-      onState: (state) => report(listScreenViolations(state, phoneIndex, actions)),
+      onState: (state) => addViolations(listScreenViolations(state, phoneIndex, actions)),
     }),
   );
 
@@ -124,9 +124,9 @@ export async function runSimulation(options: SimulationOptions): Promise<Simulat
     phone.scheduleKill(Infinity);
     phone.getSync().syncNow();
   }
-  await waitUntil(drainQueues, polling).catch(() => report(['the phones did not converge']));
-  report(await listDivergences(backend, phones.map(getState)));
-  report(await listServerViolations(backend, actions));
+  await waitUntil(drainQueues, polling).catch(() => addViolations(['the phones did not converge']));
+  addViolations(await listDivergences(backend, phones.map(getState)));
+  addViolations(await listServerViolations(backend, actions));
   await Promise.all(phones.map((phone) => phone.getSync().stop()));
   return { actions, violations: [...violations] };
 }

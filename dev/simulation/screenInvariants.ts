@@ -3,8 +3,8 @@ import type { Write } from '@freguesia/domain/writes/write';
 import type { SyncState } from '@freguesia/mobile/lib/sync/syncState';
 import { describeAction, getNewPayment, sumPaymentCents, type LoggedAction } from './actionLog';
 
-/** Returns whether another action can rightly keep the result of `action` off its phone's screen. */
-function isContested(action: LoggedAction, actions: readonly LoggedAction[]): boolean {
+/** Returns whether another action can legitimately keep the result of `action` off its phone's screen. */
+function hasConflictingAction(action: LoggedAction, actions: readonly LoggedAction[]): boolean {
   const documentIds = action.writes.map(({ documentId }) => documentId);
   const removesPayment = (write: Write): boolean =>
     write.type === 'saleCommand' && write.command.name === 'removePayment';
@@ -37,7 +37,8 @@ export function listScreenViolations(
         (write.type === 'create' && !document) ||
         (write.type === 'delete' && !(document && isTombstone(document))) ||
         (payment && shownCents < payment.amountCents);
-      if (isHidden && !isContested(action, actions)) violations.push(`${describeAction(action)} left the screen`);
+      if (isHidden && !hasConflictingAction(action, actions))
+        violations.push(`${describeAction(action)} left the screen`);
     }
   }
   return violations;

@@ -77,7 +77,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
   function restartProcess(): void {
     currentProcessId += 1;
     savingMutationId = null;
-    // This only ends its timers and listeners: its storage no longer accepts writes, and a sent commit still lands.
+    // This only ends its timers and listeners: its storage no longer accepts writes, and a sent commit still applies.
     void sync.stop();
     sync = startProcess();
   }

@@ -21,7 +21,6 @@ export interface PhoneControls extends SharingRecords, NotificationControls, Dia
   contacts: DeviceContact[];
   /** The calls to `DeviceService` that have no result, oldest first. */
   deviceCalls: ('openSystemSettings' | 'playSuccessHaptic')[];
-  setPermissions(changes: Partial<Permissions>): void;
   /** Sets the photo that the next `recoverPendingPhoto` returns. */
   setPendingPhoto(photo: ResizedPhoto): void;
   setFailing: FailureInjector['setFailing'];
@@ -70,7 +69,6 @@ export function createStandInPhone(
     ...dialogs.controls,
     contacts,
     deviceCalls,
-    setPermissions: (changes) => Object.assign(permissions, changes),
     setPendingPhoto: (photo) => pendingPhotos.push(photo),
     setFailing: failures.setFailing,
   };

@@ -45,7 +45,7 @@ function createFailableStorage(failures: FailureInjector): Services['storage'] {
   };
 }
 
-/** Returns complete in-memory services, and the controls that steer and observe them. */
+/** Returns complete in-memory services, and the controls that configure and observe them. */
 export function createStandInServices(options: StandInOptions = {}): { services: Services; controls: StandInControls } {
   const scenario = SCENARIOS[options.scenario ?? 'demo'];
   const photoBaseUrl = options.photoBaseUrl ?? STAND_IN_DEFAULTS.photoBaseUrl;

@@ -45,6 +45,13 @@ export function buildRepurchasePreferenceId(customerId: string, productRef: stri
   return `${customerId}_${productRef}`;
 }
 
+export function buildNewRepurchasePreference(fields: z.input<typeof repurchasePreferenceSchema>): RepurchasePreference {
+  return {
+    ...repurchasePreferenceSchema.parse(fields),
+    id: buildRepurchasePreferenceId(fields.customerId, fields.productRef),
+  };
+}
+
 export function buildNewCustomer(
   fields: Pick<CustomerFields, 'name' | 'createdAt'> & Partial<CustomerFields>,
 ): CustomerFields {

@@ -1,11 +1,8 @@
 import type { PaymentMethod } from '@freguesia/domain/documents/sale';
 import type { ReactElement } from 'react';
-import { METHOD_LABELS } from '../../lib/ledger/saleLabels';
+import { PAYMENT_METHOD_OPTIONS } from '../../lib/ledger/methodOptions';
 import { ChipGroup, type OptionGroupProps } from '../ui/Chip';
 
-const PAYMENT_METHODS: readonly PaymentMethod[] = ['pix', 'cash', 'card'];
-const METHOD_OPTIONS = PAYMENT_METHODS.map((method) => ({ value: method, label: METHOD_LABELS[method] }));
-
 export function PaymentMethodChips(props: Pick<OptionGroupProps<PaymentMethod>, 'value' | 'onChange'>): ReactElement {
-  return <ChipGroup {...props} label="Forma de pagamento" options={METHOD_OPTIONS} />;
+  return <ChipGroup {...props} label="Forma de pagamento" options={PAYMENT_METHOD_OPTIONS} />;
 }

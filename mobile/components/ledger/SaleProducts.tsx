@@ -1,8 +1,8 @@
 import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
+import { capitalizeText } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
-import { capitalizeText } from '../../lib/ledger/capitalizeText';
 import { describeSaleMethod } from '../../lib/ledger/saleLabels';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -1,11 +1,11 @@
 import type { SaleLine } from '@freguesia/domain/documents/sale';
-import { MAX_PRODUCT_NAME_LENGTH, MAX_SALE_QUANTITY } from '@freguesia/domain/limits';
+import { MAX_SALE_QUANTITY } from '@freguesia/domain/limits';
 import { formatAmount } from '@freguesia/domain/money';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { createIntegerField, createTextField, makeFieldOptional, moneyField } from '../../lib/forms/fieldSchemas';
+import { createIntegerField, makeFieldOptional, moneyField, productNameField } from '../../lib/forms/fieldSchemas';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -14,7 +14,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 
 const formSchema = z.object({
-  name: createTextField(MAX_PRODUCT_NAME_LENGTH, 'Digite o nome do produto.'),
+  name: productNameField,
   quantity: createIntegerField(1, MAX_SALE_QUANTITY),
   unitPriceCents: moneyField,
   unitCostCents: makeFieldOptional(moneyField),

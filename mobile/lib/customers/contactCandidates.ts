@@ -3,12 +3,12 @@ import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import { MAX_NAME_LENGTH } from '@freguesia/domain/limits';
 import { formatPhone, parsePhone } from '@freguesia/domain/phone';
-import { collapseWhitespace } from '@freguesia/domain/text';
+import { collapseWhitespace, truncateText } from '@freguesia/domain/text';
 import { findCustomerByPhone } from '../selectors/customerSelectors';
 import type { DeviceContact } from '../services';
 import { findBirthdayError, type CustomerDetails } from './customerFormSchema';
 import { formatOtherPhoneNote } from './customerMerge';
-import { buildSearchKeys, compareSortKeys, selectSearchIndex, type SearchKeys } from './customerSearch';
+import { buildSearchKeys, compareSortKeys, selectCustomerIndex, type SearchKeys } from './customerSearch';
 
 /** A contact of the address book, as the customer that it would become. */
 export interface ContactCandidate extends SearchKeys {
@@ -21,11 +21,6 @@ export interface ContactCandidate extends SearchKeys {
 }
 
 const NO_BIRTHDAY: Birthday = { birthDay: null, birthMonth: null, birthYear: null };
-
-/** Ends a long `text` with an ellipsis, without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
 
 /** Drops an impossible date, or only its year when the day and month are valid. */
 function readBirthday({ birthday }: DeviceContact, today: CalendarDate): Birthday {
@@ -79,7 +74,7 @@ export function findExistingContactIds(
   collections: Pick<Collections, 'customers'>,
   candidates: readonly ContactCandidate[],
 ): Set<string> {
-  const nameKeys = new Set(selectSearchIndex(collections).map((entry) => entry.sortKey));
+  const nameKeys = new Set(selectCustomerIndex(collections).map((entry) => entry.sortKey));
   const existingCandidates = candidates.filter(({ phones, sortKey }) =>
     phones.length > 0 ? phones.some((phone) => findCustomerByPhone(collections, phone)) : nameKeys.has(sortKey),
   );

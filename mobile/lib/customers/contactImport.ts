@@ -1,10 +1,10 @@
 import { groupBy, splitIntoChunks } from '@freguesia/domain/arrays';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { MAX_NOTES_LENGTH, MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
-import { formatCount } from '@freguesia/domain/text';
+import { formatCount, truncateText } from '@freguesia/domain/text';
 import type { Services } from '../services';
 import type { MutationDraft } from '../sync/syncState';
-import { truncateText, type ContactCandidate } from './contactCandidates';
+import type { ContactCandidate } from './contactCandidates';
 import { mergeCustomerDetails } from './customerMerge';
 import { buildCreateCustomerWrite } from './customerMutations';
 

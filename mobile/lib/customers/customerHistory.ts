@@ -1,5 +1,5 @@
 import { groupBy } from '@freguesia/domain/arrays';
-import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { getMonthStartDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatMonthAndYear } from '@freguesia/domain/dateFormat';
 import type { PaymentMethod, Sale } from '@freguesia/domain/documents/sale';
 import { compareText } from '@freguesia/domain/text';
@@ -45,6 +45,6 @@ export const selectHistoryByMonth = memoizeSelector((customerSales: readonly Sal
       { kind: 'sale', key: sale.id, date: sale.date, sale },
     ])
     .sort((left, right) => compareText(right.date, left.date));
-  const entriesByMonth = groupBy(entries, (entry) => entry.date.slice(0, 7));
-  return Array.from(entriesByMonth, ([month, items]) => ({ title: formatMonthAndYear(`${month}-01`), items }));
+  const entriesByMonth = groupBy(entries, (entry) => getMonthStartDate(entry.date));
+  return Array.from(entriesByMonth, ([monthDate, items]) => ({ title: formatMonthAndYear(monthDate), items }));
 });

@@ -8,7 +8,7 @@ import { selectDueCustomerIds } from '../repurchase/repurchaseSelectors';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectCustomerBalance, selectSalesByCustomer, type CustomerBalance } from '../selectors/saleSelectors';
-import { filterByQuery, selectSearchIndex, type IndexedCustomer, type SearchKeys } from './customerSearch';
+import { filterByQuery, selectCustomerIndex, type IndexedCustomer, type SearchKeys } from './customerSearch';
 import { selectCustomerTotals } from './customerTotals';
 
 export type CustomerFilter = 'all' | 'owing' | 'repurchase' | 'birthday' | 'inactive';
@@ -59,7 +59,7 @@ export const selectEntriesByFilter = memoizeSelector(
     const dueCustomerIds = selectDueCustomerIds(collections, catalog, today);
     const { month } = splitCalendarDate(today);
     const inactiveSinceDate = addDays(today, -INACTIVE_DAY_COUNT);
-    const entries = selectSearchIndex(collections).map((indexedCustomer) => {
+    const entries = selectCustomerIndex(collections).map((indexedCustomer) => {
       const { id } = indexedCustomer.customer;
       return buildEntry(indexedCustomer, salesByCustomer.get(id) ?? NO_SALES, dueCustomerIds.has(id), today);
     });

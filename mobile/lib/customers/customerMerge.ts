@@ -1,4 +1,3 @@
-import { splitIntoChunks } from '@freguesia/domain/arrays';
 import type { Birthday } from '@freguesia/domain/birthday';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import {
@@ -6,11 +5,12 @@ import {
   repurchasePreferenceSchema,
   type Customer,
 } from '@freguesia/domain/documents/customer';
-import { MAX_REMINDER_DATE_COUNT, MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
+import { MAX_REMINDER_DATE_COUNT } from '@freguesia/domain/limits';
 import { formatPhone } from '@freguesia/domain/phone';
 import type { LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import { splitSearchTerms } from '@freguesia/domain/text';
 import type { Write } from '@freguesia/domain/writes/write';
+import { splitMutation } from '../account/mutationDrafts';
 import { selectLatestPurchases } from '../repurchase/purchaseSelectors';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { compareSalesNewestFirst } from '../selectors/saleSelectors';
@@ -96,9 +96,9 @@ export function buildMergeMutations(
     ),
   ];
 
-  return splitIntoChunks(writes, MAX_WRITES_PER_MUTATION).map((chunk) => ({
+  return splitMutation({
     description: `Juntar ${source.name} com ${target.name}`,
-    writes: chunk,
+    writes,
     dependencyPaths: [buildDocumentPath('customers', target.id)],
-  }));
+  });
 }

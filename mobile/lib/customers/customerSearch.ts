@@ -37,13 +37,13 @@ export function compareSortKeys(left: SearchKeys, right: SearchKeys): number {
 
 const indexCustomer = memoizeSelector((customer: Customer) => ({ ...buildSearchKeys(customer), customer }));
 
-const buildSearchIndex = memoizeSelector((customers: readonly Customer[]) =>
+const buildCustomerIndex = memoizeSelector((customers: readonly Customer[]) =>
   customers.map((customer) => indexCustomer(customer)).sort(compareSortKeys),
 );
 
 /** Sorted by name. */
-export function selectSearchIndex(collections: CustomerCollection): readonly IndexedCustomer[] {
-  return buildSearchIndex(selectCustomers(collections));
+export function selectCustomerIndex(collections: CustomerCollection): readonly IndexedCustomer[] {
+  return buildCustomerIndex(selectCustomers(collections));
 }
 
 /** Returns the digits of a query that is a whole or partial phone number, or null. */
@@ -67,7 +67,7 @@ export function filterByQuery<Entry extends Pick<SearchKeys, 'searchText'>>(
 
 /** Sorted by name. */
 export function searchCustomers(collections: CustomerCollection, query: string): Customer[] {
-  return filterByQuery(selectSearchIndex(collections), query).map((entry) => entry.customer);
+  return filterByQuery(selectCustomerIndex(collections), query).map((entry) => entry.customer);
 }
 
 /** Returns the sentence of the notes, or the phone, that made `customer` match `query`. Null when the name matches. */

@@ -5,7 +5,8 @@ import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents, listReceivables } from '@freguesia/domain/sales/ledgerTotals';
 import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
-import { compareText, formatGreeting, formatList } from '@freguesia/domain/text';
+import { capitalizeText, compareText, formatGreeting, formatList } from '@freguesia/domain/text';
+import { getDueVerb } from '../ledger/instalmentLabels';
 import { describeSaleLines } from '../ledger/saleLabels';
 
 interface StatementItem {
@@ -68,7 +69,7 @@ function formatBalance(sales: readonly Sale[], today: CalendarDate): string {
 
   const receivablesByDate = groupBy(receivables, ({ instalment }) => instalment.dueDate);
   const dueItems = Array.from(receivablesByDate, ([dueDate, dayReceivables]) => ({
-    label: `${dueDate < today ? 'Venceu' : 'Vence'} em ${formatNumericDate(dueDate)}`,
+    label: `${capitalizeText(getDueVerb(dueDate, today))} em ${formatNumericDate(dueDate)}`,
     amountCents: calculateToReceiveCents(dayReceivables),
   }));
   return [`*Falta pagar: ${formatMoney(calculateToReceiveCents(receivables))}*`, ...dueItems.map(formatItem)].join(

@@ -1,7 +1,7 @@
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { selectCustomers } from '../selectors/customerSelectors';
-import { buildSearchKeys, selectSearchIndex } from './customerSearch';
+import { buildSearchKeys, selectCustomerIndex } from './customerSearch';
 
 type CustomerCollection = Pick<Collections, 'customers'>;
 
@@ -19,7 +19,7 @@ export function findLikelyDuplicate(collections: CustomerCollection, customer: C
   if (phoneOwner) return phoneOwner;
 
   const nameKey = buildSearchKeys(customer).sortKey;
-  const namesake = selectSearchIndex(collections).find(
+  const namesake = selectCustomerIndex(collections).find(
     ({ sortKey, customer: other }) =>
       sortKey === nameKey && other.id !== customer.id && !(other.phone && customer.phone),
   );

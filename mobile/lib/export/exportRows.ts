@@ -4,24 +4,22 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { formatAmount } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
-import { ALL_TIME, calculatePeriodTotals } from '@freguesia/domain/sales/ledgerTotals';
 import { calculateProfitCents } from '@freguesia/domain/sales/saleAmounts';
 import {
   calculateBalanceCents,
   calculatePaidCents,
   getInstalmentStatus,
   listInstalmentBalances,
-  type InstalmentStatus,
 } from '@freguesia/domain/sales/saleBalance';
 import { searchCustomers } from '../customers/customerSearch';
-import { formatInstalmentOrdinal } from '../ledger/instalmentLabels';
+import { selectCustomerTotals } from '../customers/customerTotals';
+import { formatInstalmentOrdinal, INSTALMENT_STATUS_LABELS } from '../ledger/instalmentLabels';
 import { METHOD_LABELS, SALE_KIND_NOUNS } from '../ledger/saleLabels';
 import { findCustomer, getCustomerName } from '../selectors/customerSelectors';
 import { listLiveDocuments } from '../selectors/liveDocuments';
 import { compareSalesNewestFirst, selectCustomerBalance, selectCustomerSales } from '../selectors/saleSelectors';
 import type { CsvRow } from './formatCsv';
 
-const STATUS_LABELS: Record<InstalmentStatus, string> = { pending: 'Em aberto', overdue: 'Em atraso', paid: 'Paga' };
 const SALE_KEY_HEADERS = ['Nº da venda', 'Data', 'Cliente'];
 
 /** Returns the sales, oldest first, each with the cells that identify it in both the sales and the instalments file. */
@@ -44,7 +42,7 @@ export function buildCustomerRows(collections: Collections, today: CalendarDate)
       birthDay && birthMonth && formatDayAndMonth(birthDay, birthMonth),
       birthYear,
       notes,
-      formatAmount(calculatePeriodTotals(sales, ALL_TIME).soldCents),
+      formatAmount(selectCustomerTotals(sales).soldCents),
       formatAmount(selectCustomerBalance(sales, today).toReceiveCents),
     ];
   });
@@ -78,7 +76,7 @@ export function buildInstalmentRows(collections: Collections, today: CalendarDat
       formatInstalmentOrdinal(sale, instalment),
       formatNumericDate(instalment.dueDate),
       ...[instalment.amountCents, calculatePaidCents(instalment), instalment.balanceCents].map(formatAmount),
-      STATUS_LABELS[getInstalmentStatus(instalment, today)],
+      INSTALMENT_STATUS_LABELS[getInstalmentStatus(instalment, today)],
       instalment.payments
         .map(
           ({ paidDate, method, amountCents }) =>

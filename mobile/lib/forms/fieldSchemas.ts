@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@freguesia/domain/limits';
+import { MAX_NAME_LENGTH, MAX_PRODUCT_NAME_LENGTH, MAX_REPURCHASE_DAYS } from '@freguesia/domain/limits';
 import { MONEY_ERROR_MESSAGES, parseMoney } from '@freguesia/domain/money';
 import type { ParseResult } from '@freguesia/domain/parseResult';
 import { parsePhone, PHONE_ERROR_MESSAGES } from '@freguesia/domain/phone';
@@ -48,9 +48,16 @@ export function makeFieldOptional<Value>(field: FieldSchema<Value>): FieldSchema
 }
 
 export const personNameField = createTextField(MAX_NAME_LENGTH, 'Digite o nome.');
+export const productNameField = createTextField(MAX_PRODUCT_NAME_LENGTH, 'Digite o nome do produto.');
 export const phoneField = createParsedField(parsePhone, PHONE_ERROR_MESSAGES);
 export const moneyField = createParsedField(parseMoney, MONEY_ERROR_MESSAGES);
 export const positiveMoneyField = moneyField.refine(
   (amountCents) => amountCents > 0,
   'Digite um valor maior que zero.',
 );
+
+/** Accepts the unit too, as in "30 dias". */
+export const repurchaseDaysField = z
+  .string()
+  .overwrite((text) => text.replace(/dias?\s*$/i, ''))
+  .pipe(createIntegerField(1, MAX_REPURCHASE_DAYS));

@@ -7,7 +7,7 @@ import { calculateToReceiveCents, type Receivable } from '@freguesia/domain/sale
 import { formatGreeting } from '@freguesia/domain/text';
 import type { PixDetails } from '../pix/pixDetails';
 import type { Debt } from './debts';
-import { formatDatePhrase } from './instalmentLabels';
+import { formatDatePhrase, getDueVerb } from './instalmentLabels';
 
 export interface Charge {
   amountCents: number;
@@ -44,7 +44,7 @@ export function buildCharge({ customer, receivables }: Debt, pixDetails: PixDeta
 
 function describeReceivable({ sale, instalment }: Receivable, today: CalendarDate): string {
   const { instalmentNumber, balanceCents, dueDate, payments } = instalment;
-  const dueText = `${dueDate < today ? 'venceu' : 'vence'} ${formatDatePhrase(dueDate, today)}`;
+  const dueText = `${getDueVerb(dueDate, today)} ${formatDatePhrase(dueDate, today)}`;
   const detailText = `de ${formatMoney(balanceCents)}, que ${dueText}`;
   if (payments.length > 0) return `do restante ${detailText}`;
   if (instalmentNumber === DOWN_PAYMENT_INSTALMENT_NUMBER) return `da entrada ${detailText}`;

@@ -8,12 +8,19 @@ import {
   type SaleFields,
 } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
-import { findLatestPayment, type InstalmentBalance } from '@freguesia/domain/sales/saleBalance';
+import { findLatestPayment, type InstalmentBalance, type InstalmentStatus } from '@freguesia/domain/sales/saleBalance';
+import { capitalizeText } from '@freguesia/domain/text';
 
 export const PAYMENT_METHOD_PHRASES: Record<PaymentMethod, string> = {
   pix: 'por Pix',
   cash: 'em dinheiro',
   card: 'no cartão',
+};
+
+export const INSTALMENT_STATUS_LABELS: Record<InstalmentStatus, string> = {
+  pending: 'Em aberto',
+  overdue: 'Em atraso',
+  paid: 'Paga',
 };
 
 function listScheduledNumbers(sale: SaleFields): number[] {
@@ -47,6 +54,10 @@ export function describeInstalment(sale: SaleFields, instalment: Instalment): st
   return `${formatInstalmentOrdinal(sale, instalment)} de ${instalmentCount} parcelas`;
 }
 
+export function getDueVerb(dueDate: CalendarDate, today: CalendarDate): string {
+  return dueDate < today ? 'venceu' : 'vence';
+}
+
 /** "ontem", "hoje", "amanhã" or "em 9 de jan", to follow a verb. */
 export function formatDatePhrase(date: CalendarDate, today: CalendarDate): string {
   const isWithinOneDay = Math.abs(countDaysBetween(today, date)) <= 1;
@@ -61,7 +72,7 @@ export function describePayment({ paidDate, method }: Payment, today: CalendarDa
 /** "Paga em 9 de dez, por Pix" or "Venceu em 9 de jan". A partial payment adds a line, "Falta R$ 13,34". */
 export function describeInstalmentStatus(instalment: InstalmentBalance, today: CalendarDate): string {
   const { dueDate, balanceCents } = instalment;
-  const dueText = `${dueDate < today ? 'Venceu' : 'Vence'} ${formatDatePhrase(dueDate, today)}`;
+  const dueText = `${capitalizeText(getDueVerb(dueDate, today))} ${formatDatePhrase(dueDate, today)}`;
   const lastPayment = findLatestPayment(instalment);
   if (!lastPayment) return dueText;
   return balanceCents > 0

@@ -1,41 +1,32 @@
-import { groupBy, splitIntoChunks, sumBy } from '@freguesia/domain/arrays';
+import { groupBy, sumBy } from '@freguesia/domain/arrays';
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Payment, PaymentMethod, Sale } from '@freguesia/domain/documents/sale';
-import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
 import { findLatestPayment, listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
-import type { NewPayment, SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import type { NewPayment } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
+import { splitMutation, type UndoableChange } from '../account/mutationDrafts';
 import type { MutationDraft } from '../sync/syncState';
 import { PAYMENT_METHOD_PHRASES } from './instalmentLabels';
 import { allocatePayment } from './paymentAllocation';
 import type { PaymentDetails } from './paymentFormSchema';
+import { buildSaleCommandWrite } from './saleMutations';
 
-/** The mutations of one action, the text of its toast, and the mutations that reverse it. */
-export interface UndoableChange {
-  drafts: MutationDraft[];
+export interface PaymentChange extends UndoableChange {
+  /** The text of its toast. */
   successMessage: string;
-  undo: MutationDraft[];
 }
 
 /** The part of a received amount that went to one instalment. */
 export type PaymentPart = Payment & { saleId: string; instalmentAmountCents: number };
 
-function buildCommandWrite(saleId: string, command: SaleCommand): Write {
-  return { type: 'saleCommand', collection: 'sales', documentId: saleId, command };
+function buildRecordDrafts(customerName: string, amountCents: number, writes: Write[]): MutationDraft[] {
+  return splitMutation({ description: `Receber ${formatMoney(amountCents)} de ${customerName}`, writes });
 }
 
-function buildDrafts(description: string, writes: readonly Write[]): MutationDraft[] {
-  return splitIntoChunks(writes, MAX_WRITES_PER_MUTATION).map((chunk) => ({ description, writes: chunk }));
-}
-
-function buildRecordDrafts(customerName: string, amountCents: number, writes: readonly Write[]): MutationDraft[] {
-  return buildDrafts(`Receber ${formatMoney(amountCents)} de ${customerName}`, writes);
-}
-
-function buildRemoveDrafts(customerName: string, amountCents: number, writes: readonly Write[]): MutationDraft[] {
-  return buildDrafts(`Remover pagamento de ${formatMoney(amountCents)} de ${customerName}`, writes);
+function buildRemoveDrafts(customerName: string, amountCents: number, writes: Write[]): MutationDraft[] {
+  return splitMutation({ description: `Remover pagamento de ${formatMoney(amountCents)} de ${customerName}`, writes });
 }
 
 function describeReceivedPayment({ amountCents, method }: NewPayment): string {
@@ -61,16 +52,16 @@ export function buildMarkPaidChange(
   customerName: string,
   { sale, instalment }: Receivable,
   { paymentId, paidDate }: Pick<Payment, 'paymentId' | 'paidDate'>,
-): UndoableChange {
+): PaymentChange {
   const { instalmentNumber, amountCents: instalmentAmountCents, balanceCents } = instalment;
   const payment = { paymentId, paidDate, amountCents: balanceCents, method: getDefaultPaymentMethod(sale) };
   return {
     drafts: buildRecordDrafts(customerName, balanceCents, [
-      buildCommandWrite(sale.id, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
+      buildSaleCommandWrite(sale.id, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
     ]),
     successMessage: describeReceivedPayment(payment),
     undo: buildRemoveDrafts(customerName, balanceCents, [
-      buildCommandWrite(sale.id, { name: 'removePayment', paymentId }),
+      buildSaleCommandWrite(sale.id, { name: 'removePayment', paymentId }),
     ]),
   };
 }
@@ -80,14 +71,14 @@ export function buildReceivePaymentChange(
   customerName: string,
   receivables: readonly Receivable[],
   payment: NewPayment,
-): UndoableChange {
+): PaymentChange {
   const allocationsBySale = groupBy(allocatePayment(receivables, payment.amountCents), ({ sale }) => sale.id);
   const recordWrites = Array.from(allocationsBySale, ([saleId, allocations]) => {
     const amountCents = sumBy(allocations, ({ allocatedCents }) => allocatedCents);
-    return buildCommandWrite(saleId, { name: 'recordPayment', payment: { ...payment, amountCents } });
+    return buildSaleCommandWrite(saleId, { name: 'recordPayment', payment: { ...payment, amountCents } });
   });
   const removeWrites = Array.from(allocationsBySale.keys(), (saleId) =>
-    buildCommandWrite(saleId, { name: 'removePayment', paymentId: payment.paymentId }),
+    buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId: payment.paymentId }),
   );
   return {
     drafts: buildRecordDrafts(customerName, payment.amountCents, recordWrites),
@@ -96,14 +87,14 @@ export function buildReceivePaymentChange(
   };
 }
 
-export function buildRemovePaymentChange(customerName: string, parts: readonly PaymentPart[]): UndoableChange {
+export function buildRemovePaymentChange(customerName: string, parts: readonly PaymentPart[]): PaymentChange {
   const amountCents = sumBy(parts, (part) => part.amountCents);
   const removeWrites = parts.map(({ saleId, paymentId, instalmentNumber }) =>
-    buildCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber }),
+    buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber }),
   );
   // markInstalmentPaid is capped at the instalment's balance, so the undo cannot repeat another phone's payment.
   const recordWrites = parts.map(({ saleId, instalmentNumber, instalmentAmountCents, ...payment }) =>
-    buildCommandWrite(saleId, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
+    buildSaleCommandWrite(saleId, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
   );
   return {
     drafts: buildRemoveDrafts(customerName, amountCents, removeWrites),
@@ -120,24 +111,25 @@ export function buildEditPaymentMutations(
   const writesBySale = new Map(
     parts.map(({ saleId, paymentId }) => [
       saleId,
-      buildCommandWrite(saleId, { name: 'editPayment', paymentId, fields }),
+      buildSaleCommandWrite(saleId, { name: 'editPayment', paymentId, fields }),
     ]),
   );
-  return buildDrafts(`Alterar pagamento de ${customerName}`, Array.from(writesBySale.values()));
+  return splitMutation({ description: `Alterar pagamento de ${customerName}`, writes: [...writesBySale.values()] });
 }
 
 export function buildMoveDueDateChange(
   customerName: string,
   { sale, instalment }: Receivable,
   newDueDate: CalendarDate,
-): UndoableChange {
-  const buildMoveDrafts = (dueDate: CalendarDate): MutationDraft[] =>
-    buildDrafts(`Mudar vencimento de ${customerName}`, [
-      buildCommandWrite(sale.id, { name: 'moveDueDate', instalmentNumber: instalment.instalmentNumber, dueDate }),
-    ]);
+): PaymentChange {
+  const { instalmentNumber } = instalment;
+  const buildMoveDraft = (dueDate: CalendarDate): MutationDraft => ({
+    description: `Mudar vencimento de ${customerName}`,
+    writes: [buildSaleCommandWrite(sale.id, { name: 'moveDueDate', instalmentNumber, dueDate })],
+  });
   return {
-    drafts: buildMoveDrafts(newDueDate),
+    drafts: [buildMoveDraft(newDueDate)],
     successMessage: 'Vencimento alterado',
-    undo: buildMoveDrafts(instalment.dueDate),
+    undo: [buildMoveDraft(instalment.dueDate)],
   };
 }

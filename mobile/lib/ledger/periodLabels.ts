@@ -1,6 +1,6 @@
 import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatDayAndMonth, formatDayLabel, formatMonthAndYear, getMonthName } from '@freguesia/domain/dateFormat';
-import { capitalizeText } from './capitalizeText';
+import { capitalizeText } from '@freguesia/domain/text';
 
 /** "Dezembro de 2026". */
 export function formatMonthTitle(monthDate: CalendarDate): string {

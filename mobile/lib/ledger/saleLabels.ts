@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatRelativeDate, formatShortDate } from '@freguesia/domain/dateFormat';
 import type { SaleFields, SaleMethod } from '@freguesia/domain/documents/sale';
-import { countInstalments } from './instalmentLabels';
+import { countInstalments, getDueVerb } from './instalmentLabels';
 
 const OPENING_BALANCE_LABEL = 'Saldo anterior';
 
@@ -30,7 +30,7 @@ export function describeSaleLines({ lines }: Pick<SaleFields, 'lines'>): string 
 
 /** "venceu há 3 dias", "vence hoje", "vence em 12 dias". */
 export function describeDueDate(dueDate: CalendarDate, today: CalendarDate): string {
-  return `${dueDate < today ? 'venceu' : 'vence'} ${formatRelativeDate(dueDate, today)}`;
+  return `${getDueVerb(dueDate, today)} ${formatRelativeDate(dueDate, today)}`;
 }
 
 /** "Venda de 9 de nov", or "Saldo anterior" for an opening balance. */

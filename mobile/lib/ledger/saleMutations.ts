@@ -2,9 +2,14 @@ import type { Sale } from '@freguesia/domain/documents/sale';
 import { MAX_INSTALMENT_COUNT } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateBalanceCents, calculatePaidCents, listUnpaidInstalments } from '@freguesia/domain/sales/saleBalance';
+import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
 import { SALE_KIND_NOUNS } from './saleLabels';
+
+export function buildSaleCommandWrite(saleId: string, command: SaleCommand): Write {
+  return { type: 'saleCommand', collection: 'sales', documentId: saleId, command };
+}
 
 /** A converted sale is deleted together with its order, which would otherwise stay converted with no sale. */
 export function buildDeleteSaleMutation(sale: Sale, customerName: string): MutationDraft {
@@ -43,6 +48,6 @@ export function buildEditOpeningBalanceMutation(sale: Sale, totalCents: number):
   const command = { name: 'editSale', fields: { totalCents }, plan, isPlanChanged: false } as const;
   return {
     description: `Corrigir saldo anterior para ${formatMoney(totalCents)}`,
-    writes: [{ type: 'saleCommand', collection: 'sales', documentId: sale.id, command }],
+    writes: [buildSaleCommandWrite(sale.id, command)],
   };
 }

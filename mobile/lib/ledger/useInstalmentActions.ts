@@ -10,7 +10,7 @@ import {
   buildMarkPaidChange,
   buildMoveDueDateChange,
   buildRemovePaymentChange,
-  type UndoableChange,
+  type PaymentChange,
 } from './paymentMutations';
 
 interface InstalmentActions {
@@ -27,7 +27,7 @@ export function useInstalmentActions(receivable: Receivable): InstalmentActions 
   const pickDate = usePickDate();
   const today = useToday();
 
-  async function saveChange({ drafts, ...feedback }: UndoableChange): Promise<void> {
+  async function saveChange({ drafts, ...feedback }: PaymentChange): Promise<void> {
     await saveMutation(drafts, feedback);
   }
 

@@ -1,12 +1,4 @@
-import { MAX_REPURCHASE_DAYS } from '@freguesia/domain/limits';
 import { z } from 'zod';
+import { repurchaseDaysField } from '../forms/fieldSchemas';
 
-const RANGE_MESSAGE = `Digite um número de 1 a ${MAX_REPURCHASE_DAYS}.`;
-
-export const intervalFormSchema = z.object({
-  intervalDays: z
-    .string()
-    .regex(/^\s*\d+\s*(dias?)?\s*$/i, RANGE_MESSAGE)
-    .transform((text) => Number.parseInt(text, 10))
-    .refine((dayCount) => dayCount >= 1 && dayCount <= MAX_REPURCHASE_DAYS, RANGE_MESSAGE),
-});
+export const intervalFormSchema = z.object({ intervalDays: repurchaseDaysField });

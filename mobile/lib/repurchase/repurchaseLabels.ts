@@ -2,7 +2,7 @@ import { countDaysBetween, type CalendarDate } from '@freguesia/domain/calendarD
 import { formatRelativeDate, formatShortDate } from '@freguesia/domain/dateFormat';
 import type { TrackedPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import { getDueDate, getReminderDate } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { formatCount } from '@freguesia/domain/text';
+import { capitalizeText, formatCount } from '@freguesia/domain/text';
 import type { Tone } from '../theme';
 import { getCardListingDate, type RepurchaseCard } from './repurchaseCards';
 
@@ -26,7 +26,7 @@ export function getCardBadge(card: RepurchaseCard, today: CalendarDate): { label
     return { label: `Volta em ${formatShortDate(getCardListingDate(card, today), today)}`, tone: 'neutral' };
   }
   const dueDate = getDueDate(closestPurchase);
-  const label = formatRelativeDate(dueDate, today).replace(/^./, (initial) => initial.toUpperCase());
+  const label = capitalizeText(formatRelativeDate(dueDate, today));
   if (status !== 'due') return { label, tone: 'neutral' };
   return { label, tone: dueDate < today ? 'danger' : 'warning' };
 }

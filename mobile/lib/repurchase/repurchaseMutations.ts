@@ -1,15 +1,14 @@
-import { splitIntoChunks } from '@freguesia/domain/arrays';
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import {
-  buildRepurchasePreferenceId,
-  repurchasePreferenceSchema,
+  buildNewRepurchasePreference,
   type Customer,
   type RepurchasePreference,
   type RepurchasePreferenceFields,
 } from '@freguesia/domain/documents/customer';
-import { MAX_REMINDER_DATE_COUNT, MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
+import { MAX_REMINDER_DATE_COUNT } from '@freguesia/domain/limits';
 import type { LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import type { Write } from '@freguesia/domain/writes/write';
+import { splitMutation, type UndoableChange } from '../account/mutationDrafts';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
 
 /** Some of one customer's products. */
@@ -18,17 +17,11 @@ export interface RepurchaseTarget {
   purchases: readonly LatestPurchase[];
 }
 
-export interface ReversibleChange {
-  drafts: MutationDraft[];
-  /** Restores the fields that `drafts` change, and no others. */
-  undo: MutationDraft[];
-}
-
 type ChangedFields = Partial<RepurchasePreferenceFields>;
 
 const NO_SNOOZE = { snoozedSaleId: null, snoozedUntilDate: null };
 
-export function buildReminderChange(target: RepurchaseTarget, today: CalendarDate): ReversibleChange {
+export function buildReminderChange(target: RepurchaseTarget, today: CalendarDate): UndoableChange {
   return buildChange('Lembrete de reposição', target, ({ lastSale, preference }) => ({
     ...NO_SNOOZE,
     remindedSaleId: lastSale.id,
@@ -36,16 +29,16 @@ export function buildReminderChange(target: RepurchaseTarget, today: CalendarDat
   }));
 }
 
-export function buildSnoozeChange(target: RepurchaseTarget, snoozedUntilDate: CalendarDate): ReversibleChange {
+export function buildSnoozeChange(target: RepurchaseTarget, snoozedUntilDate: CalendarDate): UndoableChange {
   return buildChange('Reposição adiada', target, ({ lastSale }) => ({ snoozedSaleId: lastSale.id, snoozedUntilDate }));
 }
 
-export function buildDismissalChange(target: RepurchaseTarget): ReversibleChange {
+export function buildDismissalChange(target: RepurchaseTarget): UndoableChange {
   return buildChange('Produto que não usa mais', target, ({ lastSale }) => ({ dismissedSaleId: lastSale.id }));
 }
 
 /** Ends a snooze, a cooldown or a dismissal. `reminderDates` stays, to attribute revenue. */
-export function buildRestoreChange(target: RepurchaseTarget): ReversibleChange {
+export function buildRestoreChange(target: RepurchaseTarget): UndoableChange {
   return buildChange('Reposição retomada', target, () => ({
     ...NO_SNOOZE,
     dismissedSaleId: null,
@@ -54,19 +47,21 @@ export function buildRestoreChange(target: RepurchaseTarget): ReversibleChange {
 }
 
 /** A null `intervalDays` returns to the product's interval. */
-export function buildIntervalChange(target: RepurchaseTarget, intervalDays: number | null): ReversibleChange {
+export function buildIntervalChange(target: RepurchaseTarget, intervalDays: number | null): UndoableChange {
   return buildChange('Duração de um produto', target, () => ({ intervalDays }));
 }
 
+/** The undo restores the changed fields, and no others. */
 function buildChange(
   actionLabel: string,
   { customer, purchases }: RepurchaseTarget,
   getChangedFields: (purchase: LatestPurchase) => ChangedFields,
-): ReversibleChange {
+): UndoableChange {
   const writes: Write[] = [];
   const undoWrites: Write[] = [];
   for (const purchase of purchases) {
-    const preference = purchase.preference ?? buildDefaultPreference(customer.id, purchase.productRef);
+    const preference =
+      purchase.preference ?? buildNewRepurchasePreference({ customerId: customer.id, productRef: purchase.productRef });
     const changedFields = getChangedFields(purchase);
     const previousFields = Object.fromEntries(Object.entries(preference).filter(([name]) => name in changedFields));
     writes.push(buildPreferenceWrite(preference, changedFields));
@@ -74,17 +69,12 @@ function buildChange(
   }
 
   const buildDrafts = (allWrites: Write[]): MutationDraft[] =>
-    splitIntoChunks(allWrites, MAX_WRITES_PER_MUTATION).map((chunk) => ({
+    splitMutation({
       description: `${actionLabel}: ${customer.name}`,
-      writes: chunk,
+      writes: allWrites,
       dependencyPaths: [buildDocumentPath('customers', customer.id)],
-    }));
+    });
   return { drafts: buildDrafts(writes), undo: buildDrafts(undoWrites) };
-}
-
-function buildDefaultPreference(customerId: string, productRef: string): RepurchasePreference {
-  const id = buildRepurchasePreferenceId(customerId, productRef);
-  return { ...repurchasePreferenceSchema.parse({ customerId, productRef }), id };
 }
 
 function buildPreferenceWrite({ id, customerId, productRef }: RepurchasePreference, fields: ChangedFields): Write {

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatShortDate } from '@freguesia/domain/dateFormat';
+import type { UndoableChange } from '../account/mutationDrafts';
 import { useSaveMutation } from '../account/useSaveMutation';
 import { useToday } from '../useToday';
 import { formatDayCount } from './repurchaseLabels';
@@ -10,7 +11,6 @@ import {
   buildRestoreChange,
   buildSnoozeChange,
   type RepurchaseTarget,
-  type ReversibleChange,
 } from './repurchaseMutations';
 
 /** Each action offers "Desfazer". */
@@ -26,7 +26,7 @@ export function useRepurchaseActions(onSaved?: () => void): RepurchaseActions {
   const saveMutation = useSaveMutation();
   const today = useToday();
 
-  async function saveChange({ drafts, undo }: ReversibleChange, successMessage: string): Promise<void> {
+  async function saveChange({ drafts, undo }: UndoableChange, successMessage: string): Promise<void> {
     if (await saveMutation(drafts, { successMessage, undo })) onSaved?.();
   }
 

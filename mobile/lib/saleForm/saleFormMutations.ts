@@ -3,8 +3,9 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { buildSale } from '@freguesia/domain/sales/buildSale';
-import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
+import { buildCreateCustomerWrite } from '../customers/customerMutations';
+import { buildSaleCommandWrite } from '../ledger/saleMutations';
 import { findCustomer, findCustomerByPhone, getCustomerName } from '../selectors/customerSelectors';
 import type { Services } from '../services';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
@@ -29,7 +30,7 @@ function resolveCustomer(
 
   const id = createId();
   const fields = buildNewCustomer({ ...customer, createdAt: clock.now() });
-  return { id, name: customer.name, writes: [{ type: 'create', collection: 'customers', documentId: id, fields }] };
+  return { id, name: customer.name, writes: [buildCreateCustomerWrite({ ...fields, id })] };
 }
 
 /** With `orderId`, which `saleId` must equal, the same mutation marks the order as converted. */
@@ -68,16 +69,10 @@ export function buildCreateSaleMutation(
 
 export function buildEditSaleMutation(draft: SaleDraft, sale: Sale, context: SaveContext): MutationDraft {
   const customer = resolveCustomer(draft, context);
-  const toWrite = (command: SaleCommand): Write => ({
-    type: 'saleCommand',
-    collection: 'sales',
-    documentId: sale.id,
-    command,
-  });
   const commands = [buildEditCommand(draft, sale, customer.id), ...buildPaymentCorrections(draft, sale)];
   return {
     description: `Correção da venda para ${customer.name}`,
-    writes: [...customer.writes, ...commands.map(toWrite)],
+    writes: [...customer.writes, ...commands.map((command) => buildSaleCommandWrite(sale.id, command))],
     dependencyPaths: [buildDocumentPath('customers', customer.id)],
   };
 }

@@ -1,4 +1,4 @@
-import { METHOD_LABELS } from '../ledger/saleLabels';
+import { METHOD_LABELS } from './saleLabels';
 
 export const PAYMENT_METHOD_OPTIONS = (['pix', 'cash', 'card'] as const).map((value) => ({
   value,
