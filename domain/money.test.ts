@@ -30,8 +30,12 @@ for (const [input, expected] of [
   });
 }
 
-test('formatMoney groups thousands and pads centavos', () => {
-  assert.equal(formatMoney(12_345_607), 'R$\u00a0123.456,07');
+test('formatMoney groups thousands', () => {
+  assert.equal(formatMoney(12_345_678), 'R$\u00a0123.456,78');
+});
+
+test('formatMoney pads the centavos', () => {
+  assert.equal(formatMoney(107), 'R$\u00a01,07');
 });
 
 test('formatMoney puts the sign before the symbol', () => {

@@ -125,7 +125,7 @@ for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
       expect(await listServerDocuments(accountId, 'orders')).toMatchObject([{ totalCents: 8000 }]);
     });
 
-    test('each page without products explains itself', async ({ page }) => {
+    test('each page without products has its HTTP status and heading', async ({ page }) => {
       const emptyStore = await seedStore({ storeItems: [] });
       const suspendedStore = await seedStore({ account: [createAccountFixture({ status: 'suspended' })] });
 
@@ -252,10 +252,15 @@ test('an order sends the reseller an e-mail', async () => {
   expect((await waitForEmail(email)).subject).toContain(receipt.confirmationNumber);
 });
 
-test("the function's runtime refuses a malformed body with 400 and an oversized one with 413", async () => {
+test("the function's runtime refuses a malformed body with 400", async () => {
+  const { storeSlug } = await seedStore();
+
+  expect((await postOrder(STORE_BASE_URL, storeSlug, '{')).status).toBe(400);
+});
+
+test("the function's runtime refuses an oversized body with 413", async () => {
   const { storeSlug } = await seedStore();
   const oversizedRequest = createOrderRequestFixture({ note: 'a'.repeat(100_000) });
 
-  expect((await postOrder(STORE_BASE_URL, storeSlug, '{')).status).toBe(400);
   expect((await postOrder(STORE_BASE_URL, storeSlug, oversizedRequest)).status).toBe(413);
 });

@@ -35,7 +35,7 @@ function getSnoozeEndDate({ preference, lastSale }: LatestPurchase): CalendarDat
 }
 
 /** Returns the day on which a snooze or a cooldown ends, or null. A reminder clears the snooze, so a snooze is newer. */
-export function getReturnDate(purchase: LatestPurchase): CalendarDate | null {
+function getReturnDate(purchase: LatestPurchase): CalendarDate | null {
   const reminderDate = getReminderDate(purchase);
   return getSnoozeEndDate(purchase) ?? (reminderDate && addDays(reminderDate, COOLDOWN_DAYS));
 }

@@ -14,7 +14,7 @@ export interface StoreOrder {
   shopper?: Shopper;
 }
 
-export const DEFAULT_SHOPPER: Shopper = { name: 'Renata Farias', phone: '(11) 90000-0177' };
+const DEFAULT_SHOPPER: Shopper = { name: 'Renata Farias', phone: '(11) 90000-0177' };
 
 export function getProductTiles(page: Page): Locator {
   return page.getByRole('list', { name: 'Produtos' }).getByRole('listitem');

@@ -87,8 +87,14 @@ test('an edit keeps a field that another phone changed while the form was open',
   expect(readCustomer(app)).toMatchObject({ name: 'Ana Bia', notes: 'Pele seca' });
 });
 
-test('a history row keeps the name of a deleted product and opens its sale', async () => {
-  const app = await renderCustomers(PROFILE_ROUTE, { sales: [createSaleFixture()], networkProducts: [] });
+test('a history row keeps the name of a deleted product', async () => {
+  await renderCustomers(PROFILE_ROUTE, { sales: [createSaleFixture()], networkProducts: [] });
+
+  expect(screen.getByText('Hidratante Castanha')).toBeOnTheScreen();
+});
+
+test('a history row opens its sale', async () => {
+  const app = await renderCustomers(PROFILE_ROUTE, { sales: [createSaleFixture()] });
 
   await pressControl(/Hidratante Castanha/);
 

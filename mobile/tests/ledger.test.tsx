@@ -130,7 +130,15 @@ test('"Desfazer" removes the payment of a marked instalment', async () => {
   expect(app.readSale()).toMatchObject({ payments: [] });
 });
 
-test('un-marking an instalment reopens the sale and keeps its earlier partial payment', async () => {
+test('un-marking an instalment reopens the sale', async () => {
+  await renderLedger(SALE_ROUTE, { sales: [createSaleFixture({ payments: [createPaymentFixture()] })] });
+
+  await pressControl('Paga: parcela única', 'checkbox');
+
+  expect(screen.getByText('Ana Beatriz Souza ainda deve')).toBeOnTheScreen();
+});
+
+test('un-marking an instalment keeps its earlier partial payment', async () => {
   const partialPayment = createPaymentFixture({ amountCents: 2000 });
   const closingPayment = createPaymentFixture({ paymentId: 'payment-2', amountCents: 8000 });
   const app = await renderLedger(SALE_ROUTE, {
@@ -139,7 +147,6 @@ test('un-marking an instalment reopens the sale and keeps its earlier partial pa
 
   await pressControl('Paga: parcela única', 'checkbox');
 
-  expect(screen.getByText('Ana Beatriz Souza ainda deve')).toBeOnTheScreen();
   expect(app.readSale()).toMatchObject({ payments: [partialPayment] });
 });
 

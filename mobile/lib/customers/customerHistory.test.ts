@@ -39,7 +39,7 @@ test('selectHistoryByMonth shows an amount that covered two instalments once', (
   assert.deepEqual(listPaymentAmounts(sale), [7000]);
 });
 
-test('selectHistoryByMonth shows no separate payment for a sale paid on the spot', () => {
+test('selectHistoryByMonth shows no separate payment for a sale paid in full on its date', () => {
   const sale = createSaleFixture({ method: 'pix', initialPayment: createPaymentFixture() });
 
   assert.deepEqual(listPaymentAmounts(sale), []);

@@ -8,7 +8,7 @@ import {
   createSaleFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
 import { selectCustomerBalance } from '../selectors/saleSelectors';
-import { describeDebtorBalance, selectDebtors, selectMonthlyDues } from './debtors';
+import { describeDebtorBalance, selectDebtors, selectMonthlyDues, type Debtor } from './debtors';
 
 const TODAY = '2027-01-12';
 
@@ -16,22 +16,21 @@ const createDebt = (customerId: string, totalCents: number, firstDueDate: string
   createOpeningBalanceFixture({ id: customerId, customerId, totalCents, plan: { instalmentCount, firstDueDate } });
 
 const listDebtors = (sales: Sale[]) => selectDebtors(createCollectionsFixture({ sales }), TODAY);
+const listCustomerIds = (debtors: Debtor[]) => debtors.map(({ customerId }) => customerId);
 
-test('selectDebtors separates overdue customers and orders each list by balance', () => {
+test('selectDebtors lists a customer as overdue only after the due date', () => {
   const { overdue, onTime } = listDebtors([
-    createDebt('overdue-small', 100, '2026-12-01'),
-    createDebt('due-today', 500, TODAY),
-    createDebt('overdue-large', 200, '2027-01-11'),
-    createDebt('due-later', 900, '2027-03-01'),
+    createDebt('due-yesterday', 100, '2027-01-11'),
+    createDebt('due-today', 100, TODAY),
   ]);
 
-  assert.deepEqual(
-    [overdue, onTime].map((debtors) => debtors.map(({ customerId }) => customerId)),
-    [
-      ['overdue-large', 'overdue-small'],
-      ['due-later', 'due-today'],
-    ],
-  );
+  assert.deepEqual([overdue, onTime].map(listCustomerIds), [['due-yesterday'], ['due-today']]);
+});
+
+test('selectDebtors puts the largest balance first', () => {
+  const { overdue } = listDebtors([createDebt('small', 100, '2026-12-01'), createDebt('large', 200, '2027-01-11')]);
+
+  assert.deepEqual(listCustomerIds(overdue), ['large', 'small']);
 });
 
 test('selectDebtors omits a customer whose sales are paid', () => {
@@ -41,8 +40,12 @@ test('selectDebtors omits a customer whose sales are paid', () => {
   });
 });
 
-test('selectMonthlyDues sums each coming month and omits overdue instalments', () => {
-  const debtors = listDebtors([createDebt('ana', 300, '2027-01-05', 3), createDebt('bia', 40, TODAY, 2)]);
+test('selectMonthlyDues omits an overdue instalment', () => {
+  assert.deepEqual(selectMonthlyDues(listDebtors([createDebt('ana', 300, '2027-01-05')]), TODAY), []);
+});
+
+test('selectMonthlyDues sums each coming month', () => {
+  const debtors = listDebtors([createDebt('ana', 200, '2027-02-05', 2), createDebt('bia', 40, TODAY, 2)]);
 
   assert.deepEqual(selectMonthlyDues(debtors, TODAY), [
     { monthDate: '2027-01-01', amountCents: 20 },
