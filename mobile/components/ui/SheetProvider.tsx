@@ -66,10 +66,13 @@ interface SheetLayerProps {
 }
 
 function SheetLayer({ entry: { id, element, isClosing }, isTop, setEntries }: SheetLayerProps): ReactElement {
+  const isCloseRequestedRef = useRef(false);
   const currentSheet = useMemo<CurrentSheet>(
     () => ({
       isClosing,
+      isCloseRequested: () => isCloseRequestedRef.current,
       closeSheet() {
+        isCloseRequestedRef.current = true;
         Keyboard.dismiss();
         setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)));
       },

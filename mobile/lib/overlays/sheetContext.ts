@@ -12,6 +12,8 @@ export interface SheetStack {
 
 export interface CurrentSheet {
   isClosing: boolean;
+  /** True from the call of `closeSheet` on. A tap can arrive before `isClosing` has rendered. */
+  isCloseRequested(): boolean;
   closeSheet(): void;
 }
 
