@@ -37,8 +37,8 @@ export const PRIVACY_NOTICE_SECTIONS: readonly PrivacyNoticeSection[] = [
   {
     title: 'Assistente de IA',
     paragraphs: [
-      'O assistente só funciona depois que você autoriza. Antes de autorizar, você vê o nome da empresa que recebe os dados.',
-      'Enviamos só o primeiro nome das clientes, o que elas compraram e os nomes dos produtos do seu catálogo. Sobrenomes, telefones, observações, aniversários e sua chave Pix nunca são enviados. Você pode desligar o assistente no Perfil quando quiser.',
+      'A assistente só funciona depois que você autoriza. Antes de autorizar, você vê o nome da empresa que recebe os dados.',
+      'Enviamos só o primeiro nome das clientes, o que elas compraram e os nomes dos produtos do seu catálogo. Sobrenomes, telefones, observações, aniversários e sua chave Pix nunca são enviados. Você pode desligar a assistente no Perfil quando quiser.',
     ],
   },
   {
