@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import type { EmailMessage } from '../dependencies';
 
 export interface EmailTableRow {
@@ -102,8 +103,4 @@ function renderRowHtml({ label, value, isEmphasized }: EmailTableRow): string {
 
 function renderLines(text: string): string {
   return escapeHtml(text).replace(/\r?\n/g, '<br>');
-}
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('"', '&quot;');
 }
