@@ -6,11 +6,14 @@ import { buildDemoPhotoBaseUrl, buildDevAppOrigin, buildDevStoreBaseUrl } from '
 import { INBOX_ORIGIN } from '../inbox/inboxClient';
 import { extractSignInCode, type InboxMessage } from '../inbox/inboxMessage';
 import { seedAccount } from '../testing/seedAccount';
+import { readDemoCuratorSettings, seedCurator } from '../testing/seedCurator';
 import { startBackend } from './support/backend';
 import { findLanHosts, LOOPBACK_HOSTS } from './support/hosts';
 import { startMetro } from './support/metro';
 import { assertPortsAvailable } from './support/prerequisites';
 import { runScript } from './support/runScript';
+
+const { CURATOR_EMAIL } = readDemoCuratorSettings();
 
 function printEmail(message: InboxMessage): void {
   const recipients = message.recipients.join(', ');
@@ -29,6 +32,7 @@ Freguesia is running on demo data, which is reset at each start.
   App preview    ${appOrigin}
   Web store      ${buildStoreUrl(buildDevStoreBaseUrl(publicHost), DEMO_LOGIN.storeSlug)}
   Test login     ${DEMO_LOGIN.email} (or any new address); the sign-in code is printed here
+  Curator login  ${CURATOR_EMAIL}; run \`source dev/demoCurator.env\` before \`npm run catalog:import\`
   Latest e-mail  ${INBOX_ORIGIN}/latest
   On a phone     ${phoneHint}
 
@@ -45,7 +49,7 @@ runScript(async () => {
   const demoAccount = buildDemoAccount({ now: Date.now(), photoBaseUrl: buildDemoPhotoBaseUrl(hosts.publicHost) });
   // The account id is new at each start, so the app never shows records cached from an earlier database.
   const { email, storeSlug } = DEMO_LOGIN;
-  await Promise.all([seedAccount(demoAccount, { email, storeSlug }), startMetro(hosts)]);
+  await Promise.all([seedAccount(demoAccount, { email, storeSlug }), seedCurator(CURATOR_EMAIL), startMetro(hosts)]);
   printSummary(hosts.publicHost, values.lan);
 
   // Only a signal or a failed service ends the script.

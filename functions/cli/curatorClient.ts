@@ -14,7 +14,7 @@ const settingsSchema = z.object({
 
 export type CuratorSettings = z.infer<typeof settingsSchema>;
 
-export function readCuratorSettings(environment: NodeJS.ProcessEnv): CuratorSettings {
+export function readCuratorSettings(environment: object): CuratorSettings {
   const result = settingsSchema.safeParse(environment);
   if (result.success) return result.data;
   const variableNames = result.error.issues.map(({ path }) => path.join('.')).join(', ');

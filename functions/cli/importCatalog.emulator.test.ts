@@ -15,7 +15,7 @@ test('catalog:import signs a curator in with the e-mailed code and prints the co
 });
 
 test('catalog:import fails for a user without the curator claim', async () => {
-  await assert.rejects(runCatalogImport([CATALOG_PATH, '--network', randomUUID()], {}), {
+  await assert.rejects(runCatalogImport([CATALOG_PATH, '--network', randomUUID()], { isCurator: false }), {
     stderr: /HTTP status 403: .*curator claim/,
   });
 });
