@@ -1,28 +1,28 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { DEV_PORTS, LOOPBACK_HOST } from '../devSettings';
+import { waitUntil } from '../testing/waitUntil';
 import { extractSignInCode, type InboxMessage } from './inboxMessage';
 
 export const INBOX_ORIGIN = `http://${LOOPBACK_HOST}:${DEV_PORTS.inbox}`;
 
 const EMAIL_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 100;
+
+async function fetchMessages(address: string): Promise<InboxMessage[]> {
+  const response = await fetch(`${INBOX_ORIGIN}/messages?${new URLSearchParams({ to: address })}`);
+  return response.json();
+}
 
 /** Polls the messages to `address`, oldest first, until `selectValue` returns a value. */
-async function pollInbox<Value>(
+function pollInbox<Value>(
   address: string,
   selectValue: (messages: InboxMessage[]) => Value | undefined,
 ): Promise<Value> {
-  const deadline = Date.now() + EMAIL_TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    const response = await fetch(`${INBOX_ORIGIN}/messages?${new URLSearchParams({ to: address })}`);
-    const value = selectValue(await response.json());
-    if (value !== undefined) return value;
-    await delay(POLL_INTERVAL_MS);
-  }
-  throw new Error(`${address} did not receive the expected e-mail within ${EMAIL_TIMEOUT_MS} ms`);
+  return waitUntil(async () => selectValue(await fetchMessages(address)), {
+    description: `an e-mail to ${address}`,
+    timeoutMs: EMAIL_TIMEOUT_MS,
+  });
 }
 
-/** Returns the newest message whose subject includes `subjectText`. Each seeded order sends an e-mail too. */
+/** Returns the newest message whose subject includes `subjectText`. Each seeded `new` order sends an e-mail too. */
 export function waitForEmail(address: string, subjectText = ''): Promise<InboxMessage> {
   return pollInbox(address, (messages) => messages.filter(({ subject }) => subject.includes(subjectText)).at(-1));
 }
