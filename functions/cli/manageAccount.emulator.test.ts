@@ -27,6 +27,15 @@ test('manageAccount suspend finds the account by address, in any letter case', a
   assert.equal((await readAccount(firestore, accountId)).status, 'suspended');
 });
 
+test('manageAccount suspend finds the account of an address whose Auth user is deleted', async () => {
+  const { accountId, email } = await seedEmptyAccount();
+  await auth.deleteUser(accountId);
+
+  await runCommand('suspend', email);
+
+  assert.equal((await readAccount(firestore, accountId)).status, 'suspended');
+});
+
 test('manageAccount reactivate finds the account by slug', async () => {
   const { accountId, storeSlug } = await seedEmptyAccount({ status: 'suspended' });
 

@@ -3,7 +3,8 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { eraseAccount, listPendingDeletionIds, startAccountDeletion } from '../src/account/accountDeletion';
-import { resolveUserId, setAccountStatus, setCuratorClaim, type AdminServices } from '../src/account/operatorActions';
+import { resolveUserId, setAccountStatus, setCuratorClaim } from '../src/account/operatorActions';
+import type { AdminServices } from '../src/dependencies';
 
 const USAGE = `Usage: npx tsx functions/cli/manageAccount.ts --project PROJECT_ID COMMAND
 

@@ -31,3 +31,5 @@ export interface Dependencies {
     modelProviderName: string;
   };
 }
+
+export type AdminServices = Pick<Dependencies, 'auth' | 'firestore'>;

@@ -1,19 +1,14 @@
 import type { DeletedAccount } from '@freguesia/domain/documents/account';
 import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { deleteUserIfExists } from '../auth/authUsers';
-import type { Dependencies } from '../dependencies';
+import type { AdminServices } from '../dependencies';
 import { getAccountReference, readAccount } from '../shared/accountDocuments';
-
-type DeletionDependencies = Pick<Dependencies, 'auth' | 'firestore'>;
 
 /**
  * Reduces the account to its `deleted` status and slug, which closes the store and stops her phones' writes, and frees
  * her e-mail address. The same commit creates the document whose trigger runs `eraseAccount` until it succeeds.
  */
-export async function startAccountDeletion(
-  { auth, firestore }: DeletionDependencies,
-  accountId: string,
-): Promise<void> {
+export async function startAccountDeletion({ auth, firestore }: AdminServices, accountId: string): Promise<void> {
   const account = await readAccount(firestore, accountId);
   if (account && account.status !== 'deleted') {
     const deletedAccount: DeletedAccount = { status: 'deleted', storeSlug: account.storeSlug };
@@ -27,7 +22,7 @@ export async function startAccountDeletion(
 }
 
 /** Erases what is left of a deleted account, and does nothing to any other. Running it again resumes it. */
-export async function eraseAccount({ auth, firestore }: DeletionDependencies, accountId: string): Promise<void> {
+export async function eraseAccount({ auth, firestore }: AdminServices, accountId: string): Promise<void> {
   const account = await readAccount(firestore, accountId);
   if (account?.status !== 'deleted') return;
 

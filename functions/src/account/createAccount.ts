@@ -6,7 +6,12 @@ import { collapseWhitespace } from '@freguesia/domain/text';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { findUser } from '../auth/authUsers';
 import type { Dependencies } from '../dependencies';
-import { getAccountReference, getStoreSlugReference, readAccount } from '../shared/accountDocuments';
+import {
+  assertAccountActive,
+  getAccountReference,
+  getStoreSlugReference,
+  readAccount,
+} from '../shared/accountDocuments';
 
 /** Creates the caller's account and claims its slug in one commit. A repeated call returns the first one's slug. */
 export async function createAccount(
@@ -43,8 +48,6 @@ export async function createAccount(
 
   const existingAccount = await readAccount(firestore, callerId);
   if (!existingAccount) throw new CodedError<CallableErrorCode>('slugTaken', `storeSlug ${storeSlug} is taken`);
-  if (existingAccount.status !== 'active') {
-    throw new CodedError<CallableErrorCode>('accountInactive', `Account status is ${existingAccount.status}`);
-  }
+  assertAccountActive(existingAccount);
   return { storeSlug: existingAccount.storeSlug };
 }

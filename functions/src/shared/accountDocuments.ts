@@ -1,7 +1,7 @@
 import type { CallableErrorCode } from '@freguesia/domain/callableApi';
 import { CodedError } from '@freguesia/domain/codedError';
 import type { Account, DeletedAccount } from '@freguesia/domain/documents/account';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 export function getAccountReference(firestore: Firestore, accountId: string): DocumentReference {
   return firestore.collection('accounts').doc(accountId);
@@ -32,11 +32,15 @@ export async function readAccount(
   return snapshot.data() as Account | DeletedAccount | undefined;
 }
 
-/** Rejects with the `CodedError` `accountInactive` when the account is missing, suspended or deleted. */
-export async function requireActiveAccount(firestore: Firestore, accountId: string): Promise<Account> {
-  const account = await readAccount(firestore, accountId);
+/** Throws the `CodedError` `accountInactive` when `account` is missing, suspended or deleted. */
+export function assertAccountActive(account: DocumentData | undefined): asserts account is Account {
   if (account?.status !== 'active') {
     throw new CodedError<CallableErrorCode>('accountInactive', `Account status is ${account?.status ?? 'missing'}`);
   }
+}
+
+export async function requireActiveAccount(firestore: Firestore, accountId: string): Promise<Account> {
+  const account = await readAccount(firestore, accountId);
+  assertAccountActive(account);
   return account;
 }
