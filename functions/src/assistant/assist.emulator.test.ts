@@ -7,6 +7,7 @@ import {
   createSaleFixture,
   createSaleLineFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
+import { createManualClock } from '../../tests/testSupport';
 import { MESSAGE_INSTRUCTIONS } from './instructions';
 import {
   createAssistantFixture,
@@ -72,6 +73,17 @@ test('assist logs nothing when the model fails', async (context) => {
   await assert.rejects(callAssist(MESSAGE_REQUEST, { completeChat: failChat }), { errorCode: 'assistantFailed' });
 
   assert.deepEqual(await readAiRequests(accountReference), []);
+});
+
+test("assist rejects a reply that is ready only after the app's timeout", async (context) => {
+  const { callAssist } = await createAssistantFixture(context);
+  const clock = createManualClock(NOW);
+  const completeChat = async () => {
+    clock.advanceTime(45_000);
+    return 'Oi, Ana!';
+  };
+
+  await assert.rejects(callAssist(MESSAGE_REQUEST, { clock, completeChat }), { errorCode: 'assistantFailed' });
 });
 
 test('assist answers exactly 50 of 60 concurrent calls', async (context) => {

@@ -14,6 +14,9 @@ import { summarizeWeek } from './summarizeWeek';
 
 type AssistRequest = CallableRequest<'assist'>;
 
+/** The app's timeout is 45 s, which also covers a cold start and the network. */
+const RESPONSE_TIMEOUT_MS = 35_000;
+
 /** Answers one assistant request. Only an answered request is logged and counts toward the daily limit. */
 export async function assist(
   dependencies: Dependencies,
@@ -21,6 +24,7 @@ export async function assist(
   request: AssistRequest,
 ): Promise<AssistResponse> {
   const { firestore, clock } = dependencies;
+  const deadline = clock.now() + RESPONSE_TIMEOUT_MS;
   const context = createContext(dependencies, accountId, await requireAssistantEnabled(firestore, accountId));
 
   const rateLimit: RateLimit = {
@@ -36,6 +40,9 @@ export async function assist(
 
   try {
     const response = await generateResponse(context, request);
+    if (clock.now() > deadline) {
+      throw new CodedError<CallableErrorCode>('assistantFailed', `The response took over ${RESPONSE_TIMEOUT_MS} ms`);
+    }
     // Discards the reply if the assistant was turned off while the model was writing.
     await requireAssistantEnabled(firestore, accountId);
     await context.accountReference.collection('aiRequests').add({

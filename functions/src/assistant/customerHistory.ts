@@ -2,14 +2,14 @@ import { countDaysBetween } from '@freguesia/domain/calendarDate';
 import type { CallableErrorCode } from '@freguesia/domain/callableApi';
 import { CodedError } from '@freguesia/domain/codedError';
 import { COLLECTION_SCHEMAS } from '@freguesia/domain/documents/collections';
-import { customerSchema, type Customer } from '@freguesia/domain/documents/customer';
-import type { Sale } from '@freguesia/domain/documents/sale';
+import type { Customer } from '@freguesia/domain/documents/customer';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
-import { compareText, getFirstName } from '@freguesia/domain/text';
+import { getFirstName } from '@freguesia/domain/text';
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
 import type { Purchase } from './promptData';
 import { redactProductName } from './redactProductName';
+import { readLatestSales } from './saleQueries';
 
 const MAX_PURCHASE_COUNT = 30;
 
@@ -30,7 +30,8 @@ export async function readCustomerHistory(
   const customer = await resolveCustomer(accountReference, customerId);
   if (!customer) throw new CodedError<CallableErrorCode>('customerMissing', `No customer has the id ${customerId}`);
 
-  const sales = await readLatestSales(accountReference, await listMergedCustomerIds(accountReference, customer.id));
+  const customerIds = await listMergedCustomerIds(accountReference, customer.id);
+  const sales = await readLatestSales(accountReference, customerIds, MAX_PURCHASE_COUNT);
   const lines = sales
     .flatMap((sale) => sale.lines.map((line) => ({ ...line, date: sale.date })))
     .slice(0, MAX_PURCHASE_COUNT);
@@ -65,25 +66,9 @@ export async function resolveCustomer(
   return null;
 }
 
-/** Returns null for a tombstone, and for an invalid sale, which the app leaves out too. */
-export function parseSale(snapshot: DocumentSnapshot): Sale | null {
-  const fields = COLLECTION_SCHEMAS.sales.safeParse(snapshot.data()).data;
-  return fields && !isTombstone(fields) ? { ...fields, id: snapshot.id } : null;
-}
-
 /** Returns `customerId` and the ids of the customers merged into it, directly or through another. */
 async function listMergedCustomerIds(accountReference: DocumentReference, customerId: string): Promise<string[]> {
   const { docs } = await accountReference.collection('customers').where('mergedIntoCustomerId', '==', customerId).get();
-  const tombstones = docs.filter((snapshot) => !customerSchema.safeParse(snapshot.data()).success);
-  const mergedIds = await Promise.all(tombstones.map(({ id }) => listMergedCustomerIds(accountReference, id)));
+  const mergedIds = await Promise.all(docs.map(({ id }) => listMergedCustomerIds(accountReference, id)));
   return [customerId, ...mergedIds.flat()];
-}
-
-/** Needs the composite index on `sales`: `customerId` ascending, `date` descending. */
-async function readLatestSales(accountReference: DocumentReference, customerIds: string[]): Promise<Sale[]> {
-  const latestSales = accountReference.collection('sales').orderBy('date', 'desc').limit(MAX_PURCHASE_COUNT);
-  const results = await Promise.all(customerIds.map((id) => latestSales.where('customerId', '==', id).get()));
-  return results
-    .flatMap(({ docs }) => docs.flatMap((snapshot) => parseSale(snapshot) ?? []))
-    .sort((left, right) => compareText(right.date, left.date) || right.createdAt - left.createdAt);
 }

@@ -2,16 +2,16 @@ import { groupBy, sumBy } from '@freguesia/domain/arrays';
 import { isInPeriod } from '@freguesia/domain/calendarDate';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { getFirstName } from '@freguesia/domain/text';
-import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
-import { parseSale, resolveCustomer } from './customerHistory';
+import { resolveCustomer } from './customerHistory';
 import { WEEKLY_INSTRUCTIONS } from './instructions';
 import { validateReplyText } from './modelReply';
 import type { PurchasedItem } from './promptData';
 import { redactProductName } from './redactProductName';
+import { readAllSales } from './saleQueries';
 import { formatWeeklyFigures, getWeekPeriod } from './weeklyFigures';
 
-const SALES_PAGE_SIZE = 2000;
 const MAX_BUYER_COUNT = 20;
 const MAX_PRODUCTS_PER_BUYER = 10;
 
@@ -24,6 +24,7 @@ interface Buyer {
 /** Returns the figures of the last seven days and, if they had sales, the model's account of who bought what. */
 export async function summarizeWeek(context: AssistantContext): Promise<string> {
   const { account, accountReference, today } = context;
+  // Balances and payment dates cannot be queried, so the totals need every sale.
   const sales = await readAllSales(accountReference);
   const figuresText = formatWeeklyFigures(sales, today);
 
@@ -38,19 +39,6 @@ export async function summarizeWeek(context: AssistantContext): Promise<string> 
   }));
   const reply = await context.promptModel(WEEKLY_INSTRUCTIONS, { kind: 'weekly', customers });
   return `${figuresText}\n\n${validateReplyText(reply)}`;
-}
-
-/** Balances and payment dates cannot be queried, so the totals need every sale. Paging frees the large snapshots. */
-async function readAllSales(accountReference: DocumentReference): Promise<Sale[]> {
-  const firstPage = accountReference.collection('sales').limit(SALES_PAGE_SIZE);
-  const sales: Sale[] = [];
-  let cursor: QueryDocumentSnapshot | undefined;
-  do {
-    const { docs } = await (cursor ? firstPage.startAfter(cursor) : firstPage).get();
-    sales.push(...docs.flatMap((snapshot) => parseSale(snapshot) ?? []));
-    cursor = docs[SALES_PAGE_SIZE - 1];
-  } while (cursor);
-  return sales;
 }
 
 /** Groups `sales` by customer, following merges, and returns those who spent most first. */
