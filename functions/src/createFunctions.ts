@@ -2,7 +2,7 @@ import { CALLABLE_REQUEST_SCHEMAS } from '@freguesia/domain/callableApi';
 import { FUNCTIONS_REGION } from '@freguesia/domain/functionsRegion';
 import type { Express } from 'express';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
+import { onRequest, type CallableOptions, type HttpsFunction } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import type { z } from 'zod';
 import { eraseAccount } from './account/accountDeletion';
@@ -16,12 +16,16 @@ import { verifyCode } from './auth/verifyCode';
 import { importCatalog } from './catalog/importCatalog';
 import { importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES } from './catalog/importCatalogApi';
 import type { Dependencies } from './dependencies';
-import { parseRequest, requireCallerId, requireCuratorId, runCallable } from './shared/callable';
+import { defineCallable, parseRequest, requireCallerId, requireCuratorId } from './shared/callable';
 import { runRetriedTrigger } from './shared/trigger';
 import { sendOrderEmail } from './store/sendOrderEmail';
 
 /** For the functions that write or delete tens of thousands of documents. */
 const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
+/** A weekly summary holds every sale of its account. A slow call must run to its end, to release its rate limit. */
+const ASSIST_OPTIONS = { timeoutSeconds: 300, memory: '1GiB', concurrency: 10 } as const;
+/** An instance holds the listing cache. An explicit `invoker` is applied by every deploy, not only by the first. */
+const STORE_OPTIONS = { memory: '1GiB', invoker: 'public' } as const;
 const ORDER_EMAIL_RETRY_MS = 3_600_000;
 
 /**
@@ -39,17 +43,16 @@ export function createFunctions(
     schema: Schema,
     handler: (dependencies: Dependencies, request: z.output<Schema>) => Promise<unknown>,
   ): HttpsFunction {
-    return onCall(baseOptions, (request) =>
-      runCallable(() => handler(getDependencies(), parseRequest(request, schema))),
-    );
+    return defineCallable(baseOptions, (request) => handler(getDependencies(), parseRequest(request, schema)));
   }
 
   function defineSignedInCallable<Schema extends z.ZodType>(
     schema: Schema,
     handler: (dependencies: Dependencies, callerId: string, request: z.output<Schema>) => Promise<unknown>,
+    optionOverrides: CallableOptions = {},
   ): HttpsFunction {
-    return onCall(baseOptions, (request) =>
-      runCallable(() => handler(getDependencies(), requireCallerId(request), parseRequest(request, schema))),
+    return defineCallable({ ...baseOptions, ...optionOverrides }, (request) =>
+      handler(getDependencies(), requireCallerId(request), parseRequest(request, schema)),
     );
   }
 
@@ -60,17 +63,16 @@ export function createFunctions(
     deleteAccount: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.deleteAccount, deleteAccount),
     getAssistantProvider: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.getAssistantProvider, getAssistantProvider),
     enableAssistant: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.enableAssistant, enableAssistant),
-    assist: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.assist, assist),
+    assist: defineSignedInCallable(CALLABLE_REQUEST_SCHEMAS.assist, assist, ASSIST_OPTIONS),
 
-    importCatalog: onCall({ ...baseOptions, ...BULK_OPTIONS }, (request) =>
-      runCallable(() => {
-        const curatorId = requireCuratorId(request);
-        const importRequest = parseRequest(request, importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES);
-        return importCatalog(getDependencies(), curatorId, importRequest);
-      }),
+    importCatalog: defineCallable(
+      { ...baseOptions, ...BULK_OPTIONS },
+      (request) =>
+        importCatalog(getDependencies(), requireCuratorId(request), parseRequest(request, importCatalogRequestSchema)),
+      MAX_IMPORT_REQUEST_BYTES,
     ),
 
-    loja: onRequest(baseOptions, async (request, response) => {
+    loja: onRequest({ ...baseOptions, ...STORE_OPTIONS }, async (request, response) => {
       // Loaded on first use, to keep the store's pages out of the cold start of every other function.
       const { createStoreApp } = await import('./store/createStoreApp');
       storeApp ??= createStoreApp(getDependencies);

@@ -9,7 +9,7 @@ import type { Dependencies } from './dependencies';
 import { readSettings, SECRETS } from './settings';
 
 const MODEL_TIMEOUT_MS = 20_000;
-/** Bounds the bill under a flood of requests. Each instance serves 80 at a time. */
+/** Bounds the bill under a flood of requests. */
 const MAX_INSTANCE_COUNT = 20;
 
 function createProductionDependencies(): Dependencies {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { buildDevFunctionUrl, LOOPBACK_HOST } from '@freguesia/dev/devSettings';
 import { waitForSignInCode } from '@freguesia/dev/inbox/inboxClient';
 import { getAdminServices } from '@freguesia/dev/testing/adminServices';
 import {
@@ -66,6 +67,18 @@ test('requestCode refuses a body outside the callable protocol with 400', async 
   for (const bodyText of ['{"data":', '{}']) {
     assert.equal((await postToCallable('requestCode', bodyText)).status, 400);
   }
+});
+
+test('requestCode refuses data with an unknown @type with 400', async () => {
+  const { status, errorCode } = await fetchRefusal('requestCode', { email: { '@type': 'unknown' } });
+
+  assert.deepEqual({ status, errorCode }, { status: 400, errorCode: 'invalidRequest' });
+});
+
+test('requestCode answers a CORS preflight, which has no body', async () => {
+  const response = await fetch(buildDevFunctionUrl(LOOPBACK_HOST, 'requestCode'), { method: 'OPTIONS' });
+
+  assert.equal(response.status, 204);
 });
 
 test('importCatalog refuses a caller without the curator claim with 403', async () => {

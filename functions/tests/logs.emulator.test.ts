@@ -12,8 +12,7 @@ function captureLogs(context) {
 
 /** Runs a callable in-process, with its validation and error handling. */
 function runFunction(dependencies, functionName, data, userId?) {
-  const request = { data, auth: userId && { uid: userId }, rawRequest: { rawBody: JSON.stringify({ data }) } };
-  return createFunctions(() => dependencies)[functionName].run(request);
+  return createFunctions(() => dependencies)[functionName].run({ data, auth: userId && { uid: userId } });
 }
 
 test('the callables log no code, token, address or name from sign-up to deletion', async (context) => {
@@ -48,7 +47,7 @@ test('requestCode logs the code of an SMTP failure, but not the address or the s
   assert.doesNotMatch(readLogs(), new RegExp(`${email}|seu código`));
 });
 
-test('runCallable keeps the message of an unexpected error out of the log and the reply', async (context) => {
+test('defineCallable keeps the message of an unexpected error out of the log and the reply', async (context) => {
   const readLogs = captureLogs(context);
   const dependencies = createTestDependencies();
   const email = createUniqueEmail();

@@ -1,7 +1,17 @@
 import type { CallableErrorCode } from '@freguesia/domain/callableApi';
 import { CodedError } from '@freguesia/domain/codedError';
-import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
+import type { Response } from 'express';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type CallableRequest,
+  type FunctionsErrorCode,
+  type HttpsFunction,
+  type Request,
+} from 'firebase-functions/https';
 import type { z } from 'zod';
+import { describeIssue } from './describeIssue';
 import { logError } from './logError';
 
 /** Any other `errorCode` is a `failed-precondition`. None maps to HTTP 500, which is left for defects. */
@@ -20,37 +30,40 @@ const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
 } satisfies Partial<Record<CallableErrorCode, FunctionsErrorCode>>;
 
 const DEFAULT_MAX_REQUEST_BYTES = 4096;
+const TYPE_KEY_PATTERN = /"@type"\s*:/;
 
-/** Runs a callable's body, and converts what it throws to an `HttpsError`. */
-export async function runCallable<Response>(handleRequest: () => Promise<Response>): Promise<Response> {
-  try {
-    return await handleRequest();
-  } catch (error) {
-    if (error instanceof CodedError) {
-      const { errorCode, message, details } = error;
-      const status = STATUS_BY_ERROR_CODE[errorCode] ?? 'failed-precondition';
-      throw new HttpsError(status, message, { ...details, errorCode });
+/** Returns a callable function that checks the raw body, runs `handleRequest`, and sends what it throws as a refusal. */
+export function defineCallable(
+  options: CallableOptions,
+  handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>,
+  maxRequestBytes = DEFAULT_MAX_REQUEST_BYTES,
+): HttpsFunction {
+  const callable = onCall(options, async (request) => {
+    try {
+      return await handleRequest(request);
+    } catch (error) {
+      throw convertToHttpsError(error);
     }
-    logError('Callable failed', error);
-    throw new HttpsError('internal', 'Internal error');
+  });
+
+  async function handleHttpRequest(request: Request, response: Response): Promise<void> {
+    const bodyFault = findBodyFault(request.rawBody, maxRequestBytes);
+    if (!bodyFault) return callable(request, response);
+    const error = convertToHttpsError(createRefusal('invalidRequest', bodyFault));
+    response.status(error.httpErrorCode.status).json({ error });
   }
+
+  // The CLI reads a function's trigger and options from its properties.
+  return Object.assign(handleHttpRequest, callable);
 }
 
 /** Returns the request's data as `schema` parses it, or throws `invalidRequest`. */
 export function parseRequest<Schema extends z.ZodType>(
   request: CallableRequest<unknown>,
   schema: Schema,
-  maxRequestBytes = DEFAULT_MAX_REQUEST_BYTES,
 ): z.output<Schema> {
-  const requestBytes = request.rawRequest.rawBody.length;
-  if (requestBytes > maxRequestBytes) {
-    throw createRefusal('invalidRequest', `Request must be at most ${maxRequestBytes} bytes, received ${requestBytes}`);
-  }
   const result = schema.safeParse(request.data);
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    throw createRefusal('invalidRequest', `${['data', ...(issue?.path ?? [])].join('.')}: ${issue?.message}`);
-  }
+  if (!result.success) throw createRefusal('invalidRequest', describeIssue(result.error, 'data'));
   return result.data;
 }
 
@@ -65,6 +78,26 @@ export function requireCuratorId(request: CallableRequest<unknown>): string {
   const callerId = requireCallerId(request);
   if (request.auth?.token.curator !== true) throw createRefusal('permissionDenied', 'The curator claim is required');
   return callerId;
+}
+
+/** `rawBody` is undefined in a request without a body, such as a CORS preflight. */
+function findBodyFault(rawBody: Buffer | undefined, maxRequestBytes: number): string | null {
+  if (!rawBody) return null;
+  if (rawBody.length > maxRequestBytes) {
+    return `Request must be at most ${maxRequestBytes} bytes, received ${rawBody.length}`;
+  }
+  // The SDK answers an unknown `@type` with HTTP 500, and logs the request's data.
+  return TYPE_KEY_PATTERN.test(rawBody.toString()) ? 'data: must have no "@type" key' : null;
+}
+
+/** Logs `error` when it is not a refusal. */
+function convertToHttpsError(error: unknown): HttpsError {
+  if (error instanceof CodedError) {
+    const { errorCode, message, details } = error;
+    return new HttpsError(STATUS_BY_ERROR_CODE[errorCode] ?? 'failed-precondition', message, { ...details, errorCode });
+  }
+  logError('Callable failed', error);
+  return new HttpsError('internal', 'Internal error');
 }
 
 function createRefusal(errorCode: CallableErrorCode, message: string): CodedError {
