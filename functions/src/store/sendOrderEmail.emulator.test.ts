@@ -28,6 +28,8 @@ test('sendOrderEmail sends one message to the reseller', async () => {
 for (const [description, overrides] of Object.entries({
   'orderEmailsEnabled is false': { account: [createAccountFixture({ orderEmailsEnabled: false })] },
   'the account is suspended': { account: [createAccountFixture({ status: 'suspended' })] },
+  'the order is converted': { orders: [createOrderFixture({ status: 'converted' })] },
+  'the order is rejected': { orders: [createOrderFixture({ status: 'rejected' })] },
   'the order is deleted': { orders: [createTombstoneFixture({ id: 'order-1' })] },
 })) {
   test(`sendOrderEmail sends nothing when ${description}`, async () => {
