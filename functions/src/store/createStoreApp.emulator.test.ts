@@ -46,7 +46,7 @@ async function seedStore({ networkCount = 1, ...overrides } = {}) {
   };
 }
 
-test('a warm page view costs 3 reads with 12 networks', async () => {
+test('createStoreApp serves a warm page in 3 reads with 12 networks', async () => {
   const store = await seedStore({ networkCount: 12 });
   await store.loadPage();
 
@@ -58,7 +58,7 @@ test('a warm page view costs 3 reads with 12 networks', async () => {
   assert.equal(readCount, 3);
 });
 
-test('a price set in the app shows on the next load', async () => {
+test('createStoreApp shows a price set in the app on the next load', async () => {
   const store = await seedStore();
   await store.loadPage();
 
@@ -67,7 +67,7 @@ test('a price set in the app shows on the next load', async () => {
   assert.match(await store.loadPage(), /R\$\s33,33/);
 });
 
-test('a product hidden in the app is gone on the next load', async () => {
+test('createStoreApp omits a product hidden in the app on the next load', async () => {
   const store = await seedStore();
   assert.match(await store.loadPage(), /Hidratante/);
 
@@ -76,7 +76,7 @@ test('a product hidden in the app is gone on the next load', async () => {
   assert.doesNotMatch(await store.loadPage(), /Hidratante/);
 });
 
-test('products added in the app show on the next load', async () => {
+test('createStoreApp shows products added in the app on the next load', async () => {
   const store = await seedStore({ storeItems: [] });
   await store.loadPage();
 
@@ -86,7 +86,7 @@ test('products added in the app show on the next load', async () => {
   assert.match(await store.loadPage(), /Hidratante Castanha.*Vela de Baunilha/s);
 });
 
-test('an item written long ago stays in the store after a change to another item', async () => {
+test('createStoreApp keeps an item written long ago after a change to another item', async () => {
   const store = await seedStore();
   await firestore.doc(`accounts/${store.accountId}/storeItems/candle`).update({ updatedAt: Timestamp.fromMillis(0) });
   await store.loadPage();
@@ -96,7 +96,7 @@ test('an item written long ago stays in the store after a change to another item
   assert.match(await store.loadPage(), /Vela de Baunilha/);
 });
 
-test('an own product deleted in the app is gone on the next load', async () => {
+test('createStoreApp omits an own product deleted in the app on the next load', async () => {
   const store = await seedStore();
   assert.match(await store.loadPage(), /Vela/);
 
@@ -108,7 +108,7 @@ test('an own product deleted in the app is gone on the next load', async () => {
   assert.doesNotMatch(await store.loadPage(), /Vela/);
 });
 
-test('a catalog import shows on the next load', async () => {
+test('createStoreApp shows a catalog import on the next load', async () => {
   const { networkId, loadPage } = await seedStore();
   await loadPage();
 
@@ -118,7 +118,7 @@ test('a catalog import shows on the next load', async () => {
   assert.match(await loadPage(), /R\$\s123,45/);
 });
 
-test('a suspension shows on the next load', async () => {
+test('createStoreApp shows a suspension on the next load', async () => {
   const store = await seedStore();
   await store.loadPage();
 
@@ -127,7 +127,7 @@ test('a suspension shows on the next load', async () => {
   assert.match(await store.loadPage(), /Loja indisponível/);
 });
 
-test('a media document is served as an immutable JPEG', async () => {
+test('createStoreApp serves a media document as an immutable JPEG', async () => {
   const { accountId } = await seedStore();
   const bytes = Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
   await firestore.doc(`accounts/${accountId}/media/photo-1`).set({ bytes });
@@ -139,7 +139,7 @@ test('a media document is served as an immutable JPEG', async () => {
   assert.match(response.headers.get('cache-control'), /immutable/);
 });
 
-test("an order matches the app's schema and has a server timestamp", async () => {
+test("createOrder stores an order in the app's schema, with a server timestamp", async () => {
   const store = await seedStore();
 
   await store.sendOrder({ note: 'Para presente' });
@@ -149,7 +149,7 @@ test("an order matches the app's schema and has a server timestamp", async () =>
   assert.ok(updatedAt instanceof Timestamp);
 });
 
-test('an order at an old price answers 409 and succeeds at the new price', async () => {
+test('createOrder answers 409 to an old price and accepts the new one', async () => {
   const store = await seedStore();
   await store.loadPage();
   await saveStoreItem(store.accountId, CANDLE.id, { priceOverrideCents: 4200 });
@@ -164,7 +164,7 @@ test('an order at an old price answers 409 and succeeds at the new price', async
   );
 });
 
-test('20 concurrent requests with one idempotency key return the number of one order', async () => {
+test('createOrder returns one order to 20 concurrent requests with one idempotency key', async () => {
   const store = await seedStore();
   const request = createOrderRequestFixture();
 
@@ -176,7 +176,7 @@ test('20 concurrent requests with one idempotency key return the number of one o
   assert.deepEqual([...new Set(receipts.map((receipt) => receipt.confirmationNumber))], storedNumbers);
 });
 
-test('repeated requests do not use up the limit', async () => {
+test('createOrder does not count repeated requests toward the limit', async () => {
   const store = await seedStore();
   const request = createOrderRequestFixture();
 
@@ -186,7 +186,7 @@ test('repeated requests do not use up the limit', async () => {
   assert.equal((await store.listOrders()).length, 10);
 });
 
-test('50 concurrent orders from one phone give exactly 10', async () => {
+test('createOrder accepts exactly 10 of 50 concurrent orders from one phone', async () => {
   const store = await seedStore();
 
   const responses = await store.sendOrders(50);
@@ -198,7 +198,7 @@ test('50 concurrent orders from one phone give exactly 10', async () => {
   assert.equal((await store.listOrders()).length, 10);
 });
 
-test('100 concurrent orders from different phones give 100', async () => {
+test('createOrder accepts 100 concurrent orders from different phones', async () => {
   const store = await seedStore();
 
   const responses = await store.sendOrders(100, (index) => ({ shopperPhone: `1190000${1000 + index}` }));
@@ -210,7 +210,7 @@ test('100 concurrent orders from different phones give 100', async () => {
   assert.equal((await store.listOrders()).length, 100);
 });
 
-test('a phone at its limit can order again an hour later', async (context) => {
+test('createOrder accepts a phone again an hour after its limit', async (context) => {
   const store = await seedStore();
   await store.sendOrders(10);
 

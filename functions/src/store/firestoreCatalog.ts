@@ -18,6 +18,7 @@ import {
   type Firestore,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { getNetworkProductsCollection, getNetworkReference } from '../catalog/networkDocuments';
 import { getAccountReference } from '../shared/accountDocuments';
 import { hasNetworkVersion, type StoreCatalog } from './storeRepository';
 
@@ -61,7 +62,7 @@ export async function readCatalog(
 }
 
 export function readNetworks(firestore: Firestore, networkIds: readonly string[]): Promise<Network[]> {
-  const references = networkIds.map((networkId) => firestore.collection('networks').doc(networkId));
+  const references = networkIds.map((networkId) => getNetworkReference(firestore, networkId));
   return readDocuments(firestore, references, networkSchema);
 }
 
@@ -94,7 +95,7 @@ async function readNetworkProducts(
       ? previousCatalog.networkProducts.filter((product) => product.networkId === network.id)
       : [];
   const cachedRefs = new Set(cachedProducts.map((product) => product.id));
-  const productCollection = firestore.collection('networks').doc(network.id).collection('products');
+  const productCollection = getNetworkProductsCollection(firestore, network.id);
   const references = productRefs
     .filter((productRef) => getProductNetworkId(productRef) === network.id && !cachedRefs.has(productRef))
     .map((productRef) => productCollection.doc(productRef));

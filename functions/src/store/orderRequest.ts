@@ -4,6 +4,7 @@ import { MAX_LINE_COUNT } from '@freguesia/domain/limits';
 import { CHECKOUT_FIELD_PARSERS, type CheckoutFieldName } from '@freguesia/web/checkoutFields';
 import type { OrderRequest } from '@freguesia/web/storeApi';
 import { z } from 'zod';
+import { describeIssue } from '../shared/describeIssue';
 import { StoreError } from './storeError';
 
 const MIN_IDEMPOTENCY_KEY_LENGTH = 20;
@@ -27,9 +28,7 @@ const orderRequestSchema = z.object({
 export function parseOrderRequest(body: unknown): OrderRequest {
   const result = orderRequestSchema.safeParse(body);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const message = `${['body', ...(issue?.path ?? [])].join('.')}: ${issue?.message}`;
-  throw new StoreError({ errorCode: 'invalidRequest', message });
+  throw new StoreError({ errorCode: 'invalidRequest', message: describeIssue(result.error, 'body') });
 }
 
 function buildFieldSchema(fieldName: CheckoutFieldName): z.ZodType<string, string> {

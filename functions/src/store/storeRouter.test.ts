@@ -29,7 +29,7 @@ async function fetchPath(path) {
   return { status: response.status, headers: response.headers, body: await response.text() };
 }
 
-test('pages and the API expose no cost, discount, e-mail, Pix key, hidden product or shopper', async () => {
+test('createStoreRouter exposes no cost, discount, e-mail, Pix key, hidden product or shopper', async () => {
   const slug = addStore({
     account: [createAccountFixture({ email: 'private@example.com', pixKey: 'private-pix', city: 'Private' })],
     ownProducts: [
@@ -47,7 +47,7 @@ test('pages and the API expose no cost, discount, e-mail, Pix key, hidden produc
   }
 });
 
-test('pages keep markup in names, categories and searches as text', async () => {
+test('createStoreRouter keeps markup in names, categories and searches as text', async () => {
   const markup = '"></title></script><marquee>';
   const slug = addStore({
     account: [createAccountFixture({ displayName: markup, whatsappPhone: '5511900000100' })],
@@ -62,23 +62,23 @@ test('pages keep markup in names, categories and searches as text', async () => 
   }
 });
 
-test('a page has a content security policy that allows scripts by hash only', async () => {
+test('createStoreRouter sends a content security policy that allows scripts by hash only', async () => {
   const { headers } = await fetchPath(addStore());
 
   assert.match(headers.get('content-security-policy'), /^default-src 'none'; script-src( 'sha256-[^']+')+;/);
 });
 
-test('a page is compressed', async () => {
+test('createStoreRouter compresses a page', async () => {
   assert.match((await fetchPath(addStore())).headers.get('content-encoding'), /gzip|br/);
 });
 
-test('a full page of products is at most 14,000 bytes with gzip', async () => {
+test('createStoreRouter sends a full page of products in at most 14,000 bytes with gzip', async () => {
   const { body } = await fetchPath(addStore(buildDemoAccount({ now: Date.now(), photoBaseUrl: server.photoBaseUrl })));
 
   assert.ok(gzipSync(body).length <= 14_000, `received ${gzipSync(body).length} bytes`);
 });
 
-test('the store page previews with its title, lowest price and a photo', async () => {
+test('createStoreRouter previews the store page with its title, lowest price and a photo', async () => {
   const { body } = await fetchPath(addStore({ ownProducts: [{ ...CANDLE, photoKey: 'candle' }] }));
 
   assert.match(body, /og:title" content="Loja de Márcia Lopes"/);
@@ -86,14 +86,14 @@ test('the store page previews with its title, lowest price and a photo', async (
   assert.match(body, /og:image" content="http:[^"]+\/candle\.jpg"/);
 });
 
-test('a product page previews with its name, price and full-size photo', async () => {
+test('createStoreRouter previews a product page with its name, price and full-size photo', async () => {
   const { body } = await fetchPath(`${addStore({ ownProducts: [{ ...CANDLE, photoKey: 'candle' }] })}/p/candle`);
 
   assert.match(body, /og:title" content="Vela de Baunilha · R\$\s38,00"/);
   assert.match(body, /og:image" content="http:[^"]+\/candle\.jpg"/);
 });
 
-test('pages have no WhatsApp link when the reseller gave no number', async () => {
+test('createStoreRouter renders no WhatsApp link when the reseller gave no number', async () => {
   const slug = addStore({ account: [createAccountFixture()], orders: [createOrderFixture()] });
 
   for (const path of PAGE_PATHS) assert.doesNotMatch((await fetchPath(slug + path)).body, /api\.whatsapp\.com/, path);
@@ -107,7 +107,7 @@ for (const [description, buildPath] of Object.entries({
   'with tracking parameters': (slug) => `${slug}?fbclid=1&utm_source[a]=ig`,
   'after a path prefix that a proxy kept': (slug) => `loja/${slug}`,
 })) {
-  test(`a slug ${description} opens the store under its own slug`, async () => {
+  test(`createStoreRouter opens a slug ${description} under the store's own slug`, async () => {
     const slug = addStore();
 
     assert.match((await fetchPath(buildPath(slug))).body, new RegExp(`data-store-slug="${slug}"`));
@@ -132,26 +132,26 @@ for (const [path, expectedStatus, expectedTitle] of [
 }
 
 for (const status of ['suspended', 'deleted']) {
-  test(`every page of a ${status} account shows "Loja indisponível"`, async () => {
+  test(`createStoreRouter shows "Loja indisponível" on every page of a ${status} account`, async () => {
     const slug = addStore({ account: [createAccountFixture({ status })] });
 
     for (const path of PAGE_PATHS) assert.match((await fetchPath(slug + path)).body, /<h1>Loja indisponível/, path);
   });
 }
 
-test('a missing photo is not cached', async () => {
+test('createStoreRouter forbids caching a missing photo', async () => {
   const { status, headers } = await fetchPath('_media/account/unknown.jpg');
 
   assert.deepEqual([status, headers.get('cache-control')], [404, 'no-store']);
 });
 
-test('a font is cached for 30 days', async () => {
+test('createStoreRouter lets a font be cached for 30 days', async () => {
   const { headers } = await fetchPath('_assets/newsreader-latin-500-normal.woff2');
 
   assert.equal(headers.get('cache-control'), 'public, max-age=2592000');
 });
 
-test('order 11 from one phone answers 429 with Retry-After', async () => {
+test('POST orders answers 429 with Retry-After to order 11 from one phone', async () => {
   const slug = addStore();
   await Promise.all(
     Array.from({ length: 10 }, () => postOrder(server.storeBaseUrl, slug, createOrderRequestFixture())),
@@ -163,12 +163,12 @@ test('order 11 from one phone answers 429 with Retry-After', async () => {
 });
 
 for (const body of ['', '{', 'null', '[]', '{"lines":{}}']) {
-  test(`an order with the body '${body}' answers 400`, async () => {
+  test(`POST orders answers 400 to the body '${body}'`, async () => {
     assert.equal((await postOrder(server.storeBaseUrl, addStore(), body)).status, 400);
   });
 }
 
-test('an order over 32 KiB answers 413', async () => {
+test('POST orders answers 413 to a body over 32 KiB', async () => {
   const request = createOrderRequestFixture({ note: 'a'.repeat(33_000) });
 
   assert.equal((await postOrder(server.storeBaseUrl, addStore(), request)).status, 413);
