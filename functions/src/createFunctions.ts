@@ -24,8 +24,6 @@ import { sendOrderEmail } from './store/sendOrderEmail';
 const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
 /** A weekly summary holds every sale of its account. A slow call must run to its end, to release its rate limit. */
 const ASSIST_OPTIONS = { timeoutSeconds: 300, memory: '1GiB', concurrency: 10 } as const;
-/** An instance holds the listing cache. An explicit `invoker` is applied by every deploy, not only by the first. */
-const STORE_OPTIONS = { memory: '1GiB', invoker: 'public' } as const;
 const ORDER_EMAIL_RETRY_MS = 3_600_000;
 
 /**
@@ -72,7 +70,8 @@ export function createFunctions(
       MAX_IMPORT_REQUEST_BYTES,
     ),
 
-    loja: onRequest({ ...baseOptions, ...STORE_OPTIONS }, async (request, response) => {
+    // An explicit `invoker` is applied by every deploy, not only by the first.
+    loja: onRequest({ ...baseOptions, invoker: 'public' }, async (request, response) => {
       // Loaded on first use, to keep the store's pages out of the cold start of every other function.
       const { createStoreApp } = await import('./store/createStoreApp');
       storeApp ??= createStoreApp(getDependencies);
