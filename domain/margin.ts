@@ -1,6 +1,6 @@
 import { MAX_DISCOUNT_PCT } from './limits';
 
-export interface Margin {
+interface Margin {
   /** Negative for a loss. */
   marginCents: number;
   marginPct: number;

@@ -3,7 +3,7 @@ import { MAX_AMOUNT_CENTS } from './limits';
 import { parsePixKey } from './pixKey';
 import { collapseWhitespace, removeDiacritics } from './text';
 
-export interface PixCharge {
+interface PixCharge {
   /** As `parsePixKey` returns it. */
   pixKey: string;
   displayName: string;

@@ -4,7 +4,7 @@ import { MAX_PIX_KEY_LENGTH } from './limits';
 import type { ParseResult } from './parseResult';
 import { formatPhone, parsePhone, PHONE_ERROR_MESSAGES, type PhoneErrorCode } from './phone';
 
-export type PixKeyErrorCode =
+type PixKeyErrorCode =
   | PhoneErrorCode
   | 'landline'
   | 'missingNinthDigit'

@@ -1,4 +1,4 @@
-export interface PrivacyNoticeSection {
+interface PrivacyNoticeSection {
   title: string;
   paragraphs: readonly string[];
 }

@@ -1,5 +1,5 @@
 /** Demo products that share one picture in dev/public/demo-photos. */
-export interface DemoProductFamily {
+interface DemoProductFamily {
   networkId: string;
   photoName: string;
   category: string;

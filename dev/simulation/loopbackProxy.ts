@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../devSettings';
 
-export type ProxyMode = 'online' | 'offline' | 'stalled' | 'holdingReplies';
+type ProxyMode = 'online' | 'offline' | 'stalled' | 'holdingReplies';
 
-export interface LoopbackProxy {
+interface LoopbackProxy {
   port: number;
   /** `offline` closes every connection, with whatever it was holding. */
   setMode(mode: ProxyMode): void;

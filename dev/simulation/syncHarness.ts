@@ -13,7 +13,7 @@ import { installVirtualTime } from './virtualTime';
 export const ACCOUNT_ID = 'account-1';
 
 /** One phone and the memory server in virtual time, for the engine's unit tests. */
-export interface SyncHarness {
+interface SyncHarness {
   server: MemoryServer;
   transport: SyncTransport;
   /** The phone's storage. */

@@ -26,7 +26,7 @@ export function buildSale({ initialPayment, plan, ...header }: NewSale): SaleFie
   };
 }
 
-export interface NewOpeningBalance extends Pick<SaleFields, 'customerId' | 'date' | 'totalCents' | 'createdAt'> {
+interface NewOpeningBalance extends Pick<SaleFields, 'customerId' | 'date' | 'totalCents' | 'createdAt'> {
   plan: InstalmentPlan;
 }
 

@@ -2,14 +2,14 @@
 
 import type { Locator, Page } from '@playwright/test';
 
-export interface Shopper {
+interface Shopper {
   name: string;
   /** As she types it. */
   phone: string;
   note?: string;
 }
 
-export interface StoreOrder {
+interface StoreOrder {
   items: { productName: string; quantity?: number }[];
   shopper?: Shopper;
 }

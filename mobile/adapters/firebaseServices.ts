@@ -9,7 +9,7 @@ import { createCallFunction } from './firebaseCallables';
 import { createFirestoreMediaStore } from './firestoreMediaStore';
 import { createFirestoreTransport } from './firestoreTransport';
 
-export interface FirebaseClients {
+interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;

@@ -4,12 +4,13 @@ import type { TextFile } from './services';
 import { useServices } from './servicesContext';
 
 /** Each action resolves to whether it worked, and shows a toast when it did not. */
-export interface SharingActions {
+interface SharingActions {
   /** A null `phone` lets her pick the chat in WhatsApp. */
   openWhatsapp(phone: string | null, text?: string): Promise<boolean>;
   callPhone(phone: string): Promise<boolean>;
   openUrl(url: string): Promise<boolean>;
   shareText(text: string): Promise<boolean>;
+  sharePhoto(photoUrl: string): Promise<boolean>;
   shareTextFile(file: TextFile): Promise<boolean>;
   copyText(text: string, successMessage: string): Promise<boolean>;
 }
@@ -34,6 +35,7 @@ export function useSharing(): SharingActions {
     callPhone: (phone) => reportFailure(sharing.openUrl(`tel:+${phone}`), 'Não foi possível fazer a ligação.'),
     openUrl: (url) => reportFailure(sharing.openUrl(url), 'Não foi possível abrir o link.'),
     shareText: (text) => reportFailure(sharing.shareText(text), 'Não foi possível compartilhar.'),
+    sharePhoto: (photoUrl) => reportFailure(sharing.sharePhoto(photoUrl), 'Não foi possível compartilhar a foto.'),
     shareTextFile: (file) => reportFailure(sharing.shareTextFile(file), 'Não foi possível criar o arquivo.'),
     copyText: (text, message) =>
       reportFailure(

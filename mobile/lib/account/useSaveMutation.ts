@@ -14,7 +14,7 @@ interface SaveFeedback {
 }
 
 /** Resolves to true once the change is stored on the phone. Otherwise shows the reason and resolves to false. */
-export type SaveMutation = (drafts: Drafts, feedback?: SaveFeedback) => Promise<boolean>;
+type SaveMutation = (drafts: Drafts, feedback?: SaveFeedback) => Promise<boolean>;
 
 export function useSaveMutation(): SaveMutation {
   const { sync } = useSignedInAccount();

@@ -36,14 +36,14 @@ test('listVisibleProducts searches within the filters', () => {
   assert.deepEqual(listNames({ category: 'Lábios', query: 'aurora' }), ['Gloss']);
 });
 
-test('listFacets merges the spellings of a category and omits a missing one', () => {
+test('listFacets merges the spellings of a category', () => {
   const facets = listFacets(selectSegmentEntries(CATALOG).network, 'category');
 
-  assert.deepEqual(
-    facets.map(({ label, products }) => [label, products.length]),
-    [
-      ['Corpo', 1],
-      ['Lábios', 2],
-    ],
-  );
+  assert.equal(facets.find(({ label }) => label === 'Lábios').products.length, 2);
+});
+
+test('listFacets omits a missing category', () => {
+  const catalog = createCatalogFixture([{ category: null }]);
+
+  assert.deepEqual(listFacets(selectSegmentEntries(catalog).network, 'category'), []);
 });

@@ -20,7 +20,7 @@ export interface CatalogListOptions extends CatalogFilters {
 }
 
 /** One brand or category. Spellings that differ only in case or accents are one facet. */
-export interface Facet {
+interface Facet {
   label: string;
   products: CatalogProduct[];
 }

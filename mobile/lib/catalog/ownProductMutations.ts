@@ -1,16 +1,11 @@
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import type { OwnProductFields } from '@freguesia/domain/documents/catalog';
-import type { Write } from '@freguesia/domain/writes/write';
 import { buildAccountWrite } from '../account/accountWrites';
 import type { MutationDraft } from '../sync/syncState';
 import type { ProductDetails } from './productFormSchema';
-import { buildStoreItemWrite } from './storeMutations';
+import { buildOwnProductWrite, buildStoreItemWrite } from './productWrites';
 
 type ProductIdentity = Pick<CatalogProduct, 'productRef' | 'name'>;
-
-function buildOwnProductWrite(productRef: string, fields: Partial<OwnProductFields>): Write {
-  return { type: 'merge', collection: 'ownProducts', documentId: productRef, fields };
-}
 
 /** The product starts without a photo: an upload sets `photoKey` when it succeeds. */
 export function buildCreateProductMutation(

@@ -1,17 +1,23 @@
-import { MAX_BRAND_LENGTH, MAX_CATEGORY_LENGTH, MAX_PRODUCT_NAME_LENGTH } from '@freguesia/domain/limits';
+import { MAX_BRAND_LENGTH, MAX_CATEGORY_LENGTH } from '@freguesia/domain/limits';
 import { formatAmount } from '@freguesia/domain/money';
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import { z } from 'zod';
-import { createTextField, makeFieldOptional, moneyField, positiveMoneyField } from '../forms/fieldSchemas';
-import { intervalFormSchema } from '../repurchase/intervalForm';
+import {
+  createTextField,
+  makeFieldOptional,
+  moneyField,
+  positiveMoneyField,
+  productNameField,
+  repurchaseDaysField,
+} from '../forms/fieldSchemas';
 
 export const productFormSchema = z.object({
-  name: createTextField(MAX_PRODUCT_NAME_LENGTH, 'Digite o nome do produto.'),
+  name: productNameField,
   priceCents: positiveMoneyField,
   costCents: makeFieldOptional(moneyField),
   brand: makeFieldOptional(createTextField(MAX_BRAND_LENGTH)),
   category: makeFieldOptional(createTextField(MAX_CATEGORY_LENGTH)),
-  repurchaseDays: makeFieldOptional(intervalFormSchema.shape.intervalDays),
+  repurchaseDays: makeFieldOptional(repurchaseDaysField),
   inStore: z.boolean(),
 });
 

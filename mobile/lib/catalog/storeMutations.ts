@@ -1,18 +1,13 @@
 import { splitIntoChunks } from '@freguesia/domain/arrays';
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
-import type { StoreItemFields } from '@freguesia/domain/documents/catalog';
 import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
-import type { Write } from '@freguesia/domain/writes/write';
 import { buildAccountWrite } from '../account/accountWrites';
 import type { MutationDraft } from '../sync/syncState';
 import { formatProductCount } from './productLabels';
+import { buildOwnProductWrite, buildStoreItemWrite } from './productWrites';
 
 /** One write of each mutation sets `storeVersion`. */
 const MAX_PRODUCTS_PER_MUTATION = MAX_WRITES_PER_MUTATION - 1;
-
-export function buildStoreItemWrite(productRef: string, fields: Partial<StoreItemFields>): Write {
-  return { type: 'merge', collection: 'storeItems', documentId: productRef, fields };
-}
 
 export function buildVisibilityMutations(
   products: readonly CatalogProduct[],
@@ -42,9 +37,9 @@ export function buildPriceMutation(product: CatalogProduct, priceCents: number, 
 
 /** A null `repurchaseDays` restores a network product's own figure, and ends an own product's reminders. */
 export function buildRepurchaseDaysMutation(product: CatalogProduct, repurchaseDays: number | null): MutationDraft {
-  const write: Write =
+  const write =
     product.networkId === null
-      ? { type: 'merge', collection: 'ownProducts', documentId: product.productRef, fields: { repurchaseDays } }
+      ? buildOwnProductWrite(product.productRef, { repurchaseDays })
       : buildStoreItemWrite(product.productRef, { repurchaseDaysOverride: repurchaseDays });
   return { description: `Duração de ${product.name}`, writes: [write] };
 }

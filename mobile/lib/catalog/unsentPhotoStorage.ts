@@ -3,7 +3,7 @@ import type { KeyValueStorage, MediaFile, ResizedPhoto } from '../services';
 import { buildKeyPrefix } from '../sync/storageKeys';
 
 /** Keeps the bytes of each product's unsent photo, since the picker's files are in a cache that the system clears. */
-export interface UnsentPhotoStorage {
+interface UnsentPhotoStorage {
   savePhoto(productRef: string, photo: ResizedPhoto): Promise<void>;
   removePhoto(productRef: string): Promise<void>;
   /** Returns the readable photos by `productRef`. */

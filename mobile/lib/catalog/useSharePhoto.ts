@@ -1,19 +1,12 @@
 import { useRequireConnection } from '../account/syncHooks';
-import { useShowToast } from '../overlays/toastContext';
-import { useServices } from '../servicesContext';
+import { useSharing } from '../useSharing';
 
 /** Returns an action that downloads the photo and sends it as a file. */
 export function useSharePhoto(): (photoUrl: string) => Promise<void> {
-  const { sharing } = useServices();
+  const { sharePhoto } = useSharing();
   const requireConnection = useRequireConnection();
-  const showToast = useShowToast();
 
   return async (photoUrl) => {
-    if (!requireConnection()) return;
-    try {
-      await sharing.sharePhoto(photoUrl);
-    } catch {
-      showToast({ message: 'Não foi possível compartilhar a foto.', isError: true });
-    }
+    if (requireConnection()) await sharePhoto(photoUrl);
   };
 }

@@ -20,7 +20,7 @@ import { formatBirthday } from './customerLabels';
 import { buildEditCustomerMutation } from './customerMutations';
 
 /** `source` is merged into `target`, which remains. */
-export interface MergePair {
+interface MergePair {
   target: Customer;
   source: Customer;
 }

@@ -6,7 +6,7 @@ import { collapseWhitespace, formatInteger } from '@freguesia/domain/text';
 import { z } from 'zod';
 
 /** Turns a text field's content into a stored value, or into the Portuguese message shown under the field. */
-export type FieldSchema<Value> = z.ZodType<Value, string>;
+type FieldSchema<Value> = z.ZodType<Value, string>;
 
 export function createParsedField<Value, ErrorCode extends string>(
   parse: (text: string) => ParseResult<Value, ErrorCode>,

@@ -19,7 +19,7 @@ export interface PaymentChange extends UndoableChange {
 }
 
 /** The part of a received amount that went to one instalment. */
-export type PaymentPart = Payment & { saleId: string; instalmentAmountCents: number };
+type PaymentPart = Payment & { saleId: string; instalmentAmountCents: number };
 
 function buildRecordDrafts(customerName: string, amountCents: number, writes: Write[]): MutationDraft[] {
   return splitMutation({ description: `Receber ${formatMoney(amountCents)} de ${customerName}`, writes });

@@ -12,7 +12,7 @@ import type { Catalog } from '../selectors/catalogSelectors';
 import { findCustomer, findCustomerByPhone } from '../selectors/customerSelectors';
 import { buildProductLine, createEmptyDraft, type SaleDraft } from './saleDraft';
 
-export interface DraftContext {
+interface DraftContext {
   collections: Collections;
   catalog: Catalog;
   today: CalendarDate;

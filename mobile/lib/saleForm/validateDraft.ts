@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_CENTS, MAX_LINE_COUNT } from '@freguesia/domain/limits';
-import { formatMoney, MONEY_ERROR_MESSAGES } from '@freguesia/domain/money';
+import { MONEY_ERROR_MESSAGES } from '@freguesia/domain/money';
+import { describeMutationFailure } from '../account/failureMessages';
 import { calculateDraftTotalCents, getInitialPayment, type SaleDraft } from './saleDraft';
 
 /** A message for each part of the form that blocks saving. */
@@ -24,7 +25,8 @@ export function validateDraft(draft: SaleDraft, paidCents: number): DraftErrors 
   } else if (totalCents > MAX_AMOUNT_CENTS) {
     errors.lines = MONEY_ERROR_MESSAGES.tooLarge;
   } else if (totalCents < paidCents) {
-    errors.lines = `O total não pode ficar abaixo do que já foi pago: ${formatMoney(paidCents)}. Para diminuir, desfaça antes o pagamento.`;
+    const reason = describeMutationFailure({ errorCode: 'totalBelowPaid', details: { paidCents } });
+    errors.lines = `${reason} Para diminuir, desfaça antes o pagamento.`;
   } else if ((getInitialPayment(draft)?.amountCents ?? 0) > totalCents) {
     errors.payment = 'A entrada é maior que o total da venda.';
   }

@@ -4,7 +4,7 @@ import { subscribeToNothing } from '../subscribeToNothing';
 import type { SessionState } from './createSession';
 import { useSession } from './sessionContext';
 
-export type SessionPhase = 'restoring' | 'signedOut' | 'firstSync' | 'onboarding' | 'suspended' | 'active';
+type SessionPhase = 'restoring' | 'signedOut' | 'firstSync' | 'onboarding' | 'suspended' | 'active';
 
 function getSessionPhase({ isRestoring, signedInAccount }: SessionState): SessionPhase {
   if (!signedInAccount) return isRestoring ? 'restoring' : 'signedOut';
