@@ -41,7 +41,7 @@ test('a customer added offline is found by search and syncs on reconnecting', as
   await page.getByRole('textbox', { name: 'Telefone' }).fill('011 98765 0012');
   await page.getByRole('textbox', { name: 'Dia' }).fill('29');
   await pressButton(page, 'Mês');
-  await page.getByRole('radio', { name: 'fevereiro' }).click();
+  await page.getByRole('radio', { name: 'Fevereiro' }).click();
   await pressButton(page, 'Salvar cliente');
   await expect(page.getByRole('heading', { name: 'José da Silva' })).toBeVisible();
   await pressButton(page, 'Voltar');
@@ -87,7 +87,7 @@ test('1,000 contacts import offline and sync once each', async ({ page, context,
   await pressButton(page, 'Trazer 1.000 contatos');
   await pressButton(page, 'Ver clientes');
 
-  await expect(page.getByRole('radio', { name: 'Todas 1.000' })).toBeVisible();
+  await expect(page.getByText('1.000 clientes', { exact: true })).toBeVisible();
   await context.setOffline(false);
   await expect.poll(async () => (await listLiveDocuments(accountId, 'customers')).length, BULK_SYNC_OPTIONS).toBe(1000);
 });

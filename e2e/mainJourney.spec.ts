@@ -29,7 +29,7 @@ test('a new reseller signs in, sells, is reminded of the repurchase and converts
     await signInWithEmail(page, email);
     await fillField('Seu nome', 'Marta Quintela');
     await clickButton('Continuar');
-    await fillField('Endereço da loja', storeSlug);
+    await fillField('Link da loja', storeSlug);
     await clickButton('Criar minha loja');
     await fillField('Número com DDD', '11 90000-0100');
     await clickButton('Continuar');

@@ -58,7 +58,7 @@ test('customer form', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Dia' }).fill('31');
   await pressButton(page, 'Mês');
   await app.capture('customers/form-month-sheet');
-  await page.getByRole('radio', { name: 'abril' }).click();
+  await page.getByRole('radio', { name: 'Abril' }).click();
   await pressButton(page, 'Salvar cliente');
   await app.capture('customers/form-errors');
   await page.getByRole('textbox', { name: 'Nome' }).fill('Abigail Torres');

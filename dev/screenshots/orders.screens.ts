@@ -36,3 +36,26 @@ test('order detail', async ({ app, page }) => {
   await app.open('/orders/unknown');
   await app.capture('orders/detail-not-found');
 });
+
+test('rejected orders', async ({ app, page }) => {
+  await app.open('/orders', { scenario: 'empty' });
+  await page.getByRole('radio', { name: 'Recusados' }).click();
+  await app.capture('orders/list-rejected-empty');
+
+  await app.open('/orders');
+  await page.evaluate(() => window.preview.setOnline(false));
+  await page.getByRole('button', { name: /Renata Farias/ }).click();
+  await page.getByRole('button', { name: 'Recusar' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Recusar' }).click();
+  await page.getByRole('button', { name: 'Abrir no WhatsApp' }).click();
+  await app.capture('orders/detail-rejected');
+  await page.getByRole('button', { name: 'Voltar' }).click();
+  await page.getByRole('radio', { name: 'Recusados' }).click();
+  await app.capture('orders/list-pending');
+  await page.evaluate(() => {
+    window.preview.setOnline(true);
+    window.preview.server.setMode('refusingWrites');
+  });
+  await page.getByRole('button', { name: 'Resolver' }).waitFor();
+  await app.capture('orders/list-failed');
+});

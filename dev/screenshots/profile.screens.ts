@@ -7,7 +7,7 @@ test('profile', async ({ app, page }) => {
   await app.capture('profile/sign-out');
   await page.getByRole('button', { name: 'Cancelar' }).click();
   await app.capture('profile/bottom');
-  await page.getByRole('button', { name: 'QR code' }).click();
+  await page.getByRole('button', { name: 'QR Code' }).click();
   await app.capture('profile/store-qr-code');
 
   await app.open('/profile', { scenario: 'overflow' });

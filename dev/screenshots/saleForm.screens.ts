@@ -5,6 +5,8 @@ const REPEAT_SALE_ROUTE = '/sales/new?customerId=ana-beatriz-souza&productRefs=a
 test('pickers and payment', async ({ app, page }) => {
   await app.open('/sales/new');
   await app.capture('sale-form/customer-picker');
+  await page.getByRole('searchbox').fill('Zuleide');
+  await app.capture('sale-form/customer-picker-no-results');
   await page.getByRole('searchbox').fill('ana bea');
   await page.getByRole('button', { name: /^Ana Beatriz/ }).click();
   await page
@@ -12,6 +14,8 @@ test('pickers and payment', async ({ app, page }) => {
     .first()
     .click();
   await app.capture('sale-form/product-picker');
+  await page.getByRole('searchbox').fill('Esmalte');
+  await app.capture('sale-form/product-picker-no-results');
   await page.getByRole('searchbox').fill('maos pitanga');
   await page.getByRole('button', { name: /^Creme de Mãos Pitanga/ }).click();
   await app.capture('sale-form/paid');
@@ -59,4 +63,19 @@ test('conversion and edit', async ({ app }) => {
   await app.capture('sale-form/edit');
   await app.open(REPEAT_SALE_ROUTE, { scenario: 'overflow' });
   await app.capture('sale-form/overflow');
+});
+
+test('line without a cost', async ({ app, page }) => {
+  await app.open(REPEAT_SALE_ROUTE);
+  await page.getByRole('button', { name: 'Adicionar produto' }).click();
+  await page.getByRole('searchbox').fill('cesta');
+  await page.getByRole('button', { name: /^Cesta de Presente/ }).click();
+  await app.capture('sale-form/missing-cost');
+});
+
+test('failed save', async ({ app, page }) => {
+  await app.open(REPEAT_SALE_ROUTE);
+  await page.evaluate(() => window.preview.setFailing('storage', true));
+  await page.getByRole('button', { name: 'Salvar venda' }).click();
+  await app.capture('sale-form/save-failed');
 });

@@ -26,7 +26,7 @@ test('onboarding', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Continuar' }).click();
   await page.getByRole('button', { name: 'Criar minha loja' }).click();
   await app.capture('onboarding/2-slug-taken');
-  await page.getByLabel('Endereço da loja').fill('maria-perfumes');
+  await page.getByLabel('Link da loja').fill('maria-perfumes');
   await app.capture('onboarding/2-slug');
   await page.getByRole('button', { name: 'Criar minha loja' }).click();
   await expect(page.getByText('Seu WhatsApp')).toBeVisible();

@@ -20,7 +20,7 @@ export function describeCallableError(error: unknown): string {
     case 'codeLocked':
       return 'Foram muitas tentativas erradas. Peça um código novo.';
     case 'slugTaken':
-      return 'Esse endereço já é de outra loja. Tente outro.';
+      return 'Esse link já é de outra loja. Tente outro.';
     case 'accountInactive':
       return 'Sua conta não está ativa.';
     default:

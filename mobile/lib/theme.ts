@@ -61,6 +61,7 @@ export const textVariants = {
   headline: { fontFamily: fonts.serif, fontSize: 40, lineHeight: 48 },
   title: { fontFamily: fonts.serif, fontSize: 32, lineHeight: 38 },
   smallTitle: { fontFamily: fonts.serif, fontSize: 26, lineHeight: 31 },
+  compactTitle: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 27 },
   section: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 21 },
   input: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },

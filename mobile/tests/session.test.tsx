@@ -84,7 +84,7 @@ describe('onboarding', () => {
   test('suggests the store slug from the name', async () => {
     await submitName('Conceição Araújo');
 
-    expect(screen.getByLabelText('Endereço da loja')).toHaveDisplayValue('conceicao-araujo');
+    expect(screen.getByLabelText('Link da loja')).toHaveDisplayValue('conceicao-araujo');
   });
 
   test('reports a slug that is taken', async () => {
@@ -92,7 +92,7 @@ describe('onboarding', () => {
 
     await pressControl('Criar minha loja');
 
-    expect(screen.getByText('Esse endereço já é de outra loja. Tente outro.')).toBeOnTheScreen();
+    expect(screen.getByText('Esse link já é de outra loja. Tente outro.')).toBeOnTheScreen();
   });
 });
 

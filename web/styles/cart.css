@@ -67,6 +67,7 @@
   max-width: 480px;
   min-height: 54px;
   margin: auto;
+  padding-block: 8px;
   box-shadow: var(--shadow);
 }
 
@@ -85,7 +86,7 @@
 
 @media (max-width: 359px) {
   .cart-bar .button {
-    padding: 4px 16px;
+    padding-inline: 16px;
     font-size: min(0.875rem, 5vw);
   }
 

@@ -5,6 +5,8 @@ import { STAND_IN_DEFAULTS } from '../../standIns/scenarios';
 import { LARGE_PHONE, SMALL_PHONE, type PhoneScreen } from './phoneScreens';
 import { waitForStablePage } from './waitForStablePage';
 
+export const HIDE_PREVIEW_NOTICE_CSS = '.preview-notice { display: none }';
+
 interface ScreenshotApp {
   /** Starts the app afresh at `route`, on the in-memory stand-ins, with its clock at `STAND_IN_DEFAULTS.now`. */
   open(route: string, options?: PreviewOptions): Promise<void>;
@@ -37,7 +39,7 @@ async function createScreenshotApp(page: Page): Promise<ScreenshotApp> {
         await waitForStablePage(page);
         await page.screenshot({
           path: resolveFromRoot('screenshots', sizeName, `${name}.png`),
-          style: '.preview-notice { display: none }',
+          style: HIDE_PREVIEW_NOTICE_CSS,
         });
       }
       await emulateScreen(LARGE_PHONE);

@@ -32,7 +32,7 @@ export default function SyncStatusScreen(): ReactElement {
               <Notice
                 tone="dark"
                 icon="cloud-off"
-                message="Sem conexão. Enviamos tudo quando ela voltar."
+                message="Sem internet. Enviamos tudo quando ela voltar."
                 action={{ label: 'Tentar agora', onPress: sync.syncNow }}
               />
             )}

@@ -1,5 +1,6 @@
 import { MAX_ASSISTANT_REQUESTS_PER_DAY } from '@freguesia/domain/limits';
 import type { ReactElement } from 'react';
+import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -58,13 +59,14 @@ interface AssistantFailureProps {
 }
 
 export function AssistantFailure({ errorCode, onRetry, isInline }: AssistantFailureProps): ReactElement {
+  const { closeSheet } = useCurrentSheet();
   const { canRetry, ...text } = FAILURES[errorCode] ?? DEFAULT_FAILURE;
   const retryAction = canRetry ? { label: 'Tentar de novo', onPress: onRetry } : undefined;
   if (isInline)
     return <Notice tone="warning" icon={text.icon} message={`${text.title}. ${text.message}`} action={retryAction} />;
   return (
     <EmptyState {...text} tone={canRetry ? 'warning' : 'neutral'}>
-      {retryAction && <Button {...retryAction} />}
+      {retryAction ? <Button {...retryAction} /> : <Button variant="secondary" label="Fechar" onPress={closeSheet} />}
     </EmptyState>
   );
 }

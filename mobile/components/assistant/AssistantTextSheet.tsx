@@ -24,6 +24,13 @@ export function AssistantTextSheet({ title, request, recipient, children }: Assi
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = result && 'text' in result ? (editedText ?? result.text) : null;
 
+  if (result && 'errorCode' in result) {
+    return (
+      <Sheet>
+        <AssistantFailure errorCode={result.errorCode} onRetry={retry} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={title}
@@ -31,7 +38,6 @@ export function AssistantTextSheet({ title, request, recipient, children }: Assi
       hasChanges={editedText !== null}
     >
       {!result && <AssistantLoading />}
-      {result && 'errorCode' in result && <AssistantFailure errorCode={result.errorCode} onRetry={retry} />}
       {text !== null && (
         <MessageEditor recipient={recipient} text={text} onChangeText={setEditedText}>
           {children}

@@ -39,11 +39,16 @@ export function SuggestionSheet({ customerId }: { customerId: string }): ReactEl
   }
   const { result, retry } = useRequestOnMount(requestSuggestion);
 
+  if (result && 'errorCode' in result) {
+    return (
+      <Sheet>
+        <AssistantFailure errorCode={result.errorCode} onRetry={retry} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Sugestão de produto" subtitle="Escolhido no seu catálogo, pelo que ela já comprou.">
-      {!result && <AssistantLoading />}
-      {result && 'errorCode' in result && <AssistantFailure errorCode={result.errorCode} onRetry={retry} />}
-      {result && 'product' in result && <SuggestedProduct {...result} customerId={customerId} />}
+      {result ? <SuggestedProduct {...result} customerId={customerId} /> : <AssistantLoading />}
     </Sheet>
   );
 }

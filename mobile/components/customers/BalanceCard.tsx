@@ -31,19 +31,25 @@ export function BalanceCard({ customerId, balance }: BalanceCardProps): ReactEle
   const openCharge = useOpenCharge();
   const today = useToday();
   const firstDueDate = balance.receivables[0]?.instalment.dueDate;
+  const isOverdue = balance.overdueCents > 0;
   if (!firstDueDate) return null;
 
   return (
     <Card style={styles.card}>
       <View style={styles.part}>
         <AppText variant="bodyStrong">{`${formatMoney(balance.toReceiveCents)} em aberto`}</AppText>
-        <AppText variant="caption" color={balance.overdueCents > 0 ? 'danger' : 'muted'}>
+        <AppText variant="caption" color={isOverdue ? 'danger' : 'muted'}>
           {describeBalance(balance, firstDueDate, today)}
         </AppText>
       </View>
       <View style={styles.part}>
         <ButtonRow>
-          <Button size="small" variant="soft" label="Cobrar" onPress={() => openCharge({ customerId })} />
+          <Button
+            size="small"
+            variant={isOverdue ? 'primary' : 'soft'}
+            label="Cobrar"
+            onPress={() => openCharge({ customerId })}
+          />
           <Button
             size="small"
             variant="secondary"

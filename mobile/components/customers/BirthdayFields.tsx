@@ -1,4 +1,5 @@
 import { getMonthName, MONTH_NAMES } from '@freguesia/domain/dateFormat';
+import { capitalizeText } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EMPTY_BIRTHDAY, type BirthdayValues } from '../../lib/customers/customerFormSchema';
@@ -12,7 +13,7 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { SelectField } from '../ui/SelectField';
 import { TextField } from '../ui/TextField';
 
-const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ value: index + 1, label }));
+const MONTH_OPTIONS = MONTH_NAMES.map((name, index) => ({ value: index + 1, label: capitalizeText(name) }));
 /** Minimum widths at the default text size. With large text the year wraps to its own line. */
 const FIELD_WIDTHS = { day: 56, month: 132, year: 80 };
 
@@ -62,7 +63,7 @@ export function BirthdayFields({ value, error, onChange }: BirthdayFieldsProps):
         />
         <SelectField
           label="Mês"
-          valueText={value.month === null ? null : getMonthName(value.month)}
+          valueText={value.month === null ? null : capitalizeText(getMonthName(value.month))}
           onPress={openMonthOptions}
           containerStyle={[styles.field, { flexBasis: FIELD_WIDTHS.month * fontScale }]}
         />

@@ -1,10 +1,8 @@
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsAssistantEnabled } from '../../lib/assistant/useIsAssistantEnabled';
 import { routes } from '../../lib/routes';
-import { spacing } from '../../lib/theme';
 import { useSharing } from '../../lib/useSharing';
 import { AssistantMessageButton } from '../assistant/AssistantMessageButton';
 import { Button } from '../ui/Button';
@@ -23,7 +21,6 @@ export function ContactButtons({ customer: { id, phone } }: { customer: Customer
           icon="message-circle"
           label="WhatsApp"
           disabled={phone === null}
-          style={styles.button}
           onPress={() => openWhatsapp(phone)}
         />
         <Button
@@ -32,7 +29,6 @@ export function ContactButtons({ customer: { id, phone } }: { customer: Customer
           icon="phone"
           label="Ligar"
           disabled={phone === null}
-          style={styles.button}
           onPress={() => phone && callPhone(phone)}
         />
         {isAssistantEnabled && <AssistantMessageButton customerId={id} />}
@@ -48,6 +44,3 @@ export function ContactButtons({ customer: { id, phone } }: { customer: Customer
     </>
   );
 }
-
-// Narrow enough for three buttons to share one line on most phones. The row stretches them.
-const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.sm, gap: 6 } });

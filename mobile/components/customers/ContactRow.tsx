@@ -38,8 +38,7 @@ export function ContactRow({
     leading: <Avatar id={contactId} name={details.name} />,
   };
 
-  if (selection.isCustomer(candidate))
-    return <ListRow {...rowProps} trailing={<Badge label="Já é cliente" tone="accent" />} />;
+  if (selection.isCustomer(candidate)) return <ListRow {...rowProps} trailing={<Badge label="Já é cliente" />} />;
 
   return (
     <ListRow

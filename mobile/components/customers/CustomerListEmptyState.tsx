@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { EmptyState, NoResultsState } from '../ui/EmptyState';
 
 const EMPTY_FILTER_STATES = {
-  owing: { icon: 'check-circle', title: 'Ninguém devendo', message: 'Todas as suas clientes estão em dia.' },
+  owing: { icon: 'check-circle', title: 'Ninguém está devendo', message: 'Todas as suas clientes estão em dia.' },
   repurchase: {
     icon: 'refresh-cw',
     title: 'Nada para repor agora',

@@ -18,11 +18,11 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { ScreenTitle } from '../ui/ScreenTitle';
 import { SearchField } from '../ui/SearchField';
 
-const FILTER_OPTIONS: Option<CustomerFilter>[] = [
+const FILTER_OPTIONS: (Option<CustomerFilter> & { hasCount?: boolean })[] = [
   { value: 'all', label: 'Todas' },
-  { value: 'owing', label: 'Devendo' },
-  { value: 'repurchase', label: 'Repor' },
-  { value: 'birthday', label: 'Aniversariantes' },
+  { value: 'owing', label: 'Devendo', hasCount: true },
+  { value: 'repurchase', label: 'Repor', hasCount: true },
+  { value: 'birthday', label: 'Aniversariantes', hasCount: true },
   { value: 'inactive', label: `Sem comprar há ${INACTIVE_DAY_COUNT} dias` },
 ];
 
@@ -42,10 +42,10 @@ export function CustomerListHeader({ entriesByFilter, options, onChange }: Custo
   const { openSheet } = useSheets();
   const customerCount = entriesByFilter.all.length;
   const hasCustomers = customerCount > 0;
-  const filterOptions = FILTER_OPTIONS.map(({ value, label }) => ({
-    value,
-    label: `${label} ${formatInteger(entriesByFilter[value].length)}`,
-  }));
+  const filterOptions = FILTER_OPTIONS.map(({ value, label, hasCount }) => {
+    const matchCount = entriesByFilter[value].length;
+    return { value, label: hasCount && matchCount > 0 ? `${label} ${formatInteger(matchCount)}` : label };
+  });
 
   function openSortOptions(): void {
     openSheet(

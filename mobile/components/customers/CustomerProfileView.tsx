@@ -34,7 +34,7 @@ export function CustomerProfileView({ profile }: { profile: CustomerProfile }): 
   const barActions = (
     <>
       <Button variant="link" label="Editar" onPress={() => router.navigate(routes.editCustomer(customerId))} />
-      <IconButton icon="more-horizontal" label="Mais opções" onPress={openMenu} />
+      <IconButton icon="more-horizontal" color="accent" label="Mais opções" onPress={openMenu} />
     </>
   );
   const emptyState =

@@ -21,8 +21,8 @@ import { ListRow } from '../ui/ListRow';
 function describePurchases({ purchaseCount, lastDate, lastPriceCents }: ProductUsage, today: CalendarDate): string {
   const lastPurchaseText = `${formatDatePhrase(lastDate, today)}, por ${formatMoney(lastPriceCents)}`;
   return purchaseCount === 1
-    ? `1 vez, ${lastPurchaseText}`
-    : `Comprou ${formatInteger(purchaseCount)} vezes\nÚltima ${lastPurchaseText}`;
+    ? `Comprou ${lastPurchaseText}`
+    : `Comprou ${formatInteger(purchaseCount)} vezes\nA última ${lastPurchaseText}`;
 }
 
 function describeNextRepurchase(

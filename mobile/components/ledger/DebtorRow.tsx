@@ -44,19 +44,19 @@ export function DebtorRow({ customerId, balance }: Debtor): ReactElement {
         <ButtonRow>
           <Button
             size="small"
-            variant="secondary"
-            icon="arrow-down-left"
-            label="Receber"
-            accessibilityLabel={`Receber de ${name}`}
-            onPress={() => openSheet(<ReceivePaymentSheet customerId={customerId} />)}
-          />
-          <Button
-            size="small"
             variant={isOverdue ? 'primary' : 'soft'}
             icon="send"
             label="Cobrar"
             accessibilityLabel={`Cobrar ${name}`}
             onPress={() => openCharge({ customerId })}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="arrow-down-left"
+            label="Receber"
+            accessibilityLabel={`Receber de ${name}`}
+            onPress={() => openSheet(<ReceivePaymentSheet customerId={customerId} />)}
           />
         </ButtonRow>
       </View>

@@ -4,5 +4,5 @@ import { PAYMENT_METHOD_OPTIONS } from '../../lib/ledger/methodOptions';
 import { ChipGroup, type OptionGroupProps } from '../ui/Chip';
 
 export function PaymentMethodChips(props: Pick<OptionGroupProps<PaymentMethod>, 'value' | 'onChange'>): ReactElement {
-  return <ChipGroup {...props} label="Forma de pagamento" options={PAYMENT_METHOD_OPTIONS} />;
+  return <ChipGroup {...props} isStretched label="Forma de pagamento" options={PAYMENT_METHOD_OPTIONS} />;
 }

@@ -17,12 +17,13 @@ export function SaleBalanceHeader({ sale }: { sale: Sale }): ReactElement {
   const paidCents = calculatePaidCents(sale);
   const balanceCents = calculateBalanceCents(sale);
   const isOpen = balanceCents > 0;
+  const isGift = sale.totalCents === 0;
 
   return (
     <View style={styles.header}>
       <View style={styles.customerLine}>
         <AppText variant="caption" color="muted" align="center">
-          {customerName} {isOpen ? 'ainda deve' : 'pagou'}
+          {isGift ? `Para ${customerName}` : `${customerName} ${isOpen ? 'ainda deve' : 'pagou'}`}
         </AppText>
         <SyncMark collection="sales" documentId={sale.id} />
       </View>
@@ -37,7 +38,7 @@ export function SaleBalanceHeader({ sale }: { sale: Sale }): ReactElement {
           </AppText>
         </View>
       ) : (
-        <Badge tone="accent" label={sale.totalCents > 0 ? 'Tudo pago' : 'Brinde'} />
+        <Badge tone="accent" label={isGift ? 'Brinde' : 'Tudo pago'} />
       )}
     </View>
   );

@@ -46,7 +46,7 @@ export function StoreSlugStep({ displayName, onBack }: { displayName: string; on
       <FormTextField
         control={control}
         name="storeSlug"
-        label="Endereço da loja"
+        label="Link da loja"
         hint="Escolha com calma: depois ele não muda."
         autoCapitalize="none"
         autoCorrect={false}

@@ -31,7 +31,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
     if (isConfirmed && (await saveMutation(buildRejectOrderMutation(order)))) {
       openSheet(
         <MessageSheet
-          title="Avisar da recusa"
+          title="Avisar quem pediu"
           recipient={{ phone: order.shopperPhone }}
           initialText={buildRejectionMessage(order)}
         />,

@@ -42,7 +42,7 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
   return (
     <>
       <View style={styles.headline}>
-        <Badge tone={badge.tone} label={`${badge.label} · ${timeLabel}`} />
+        <Badge tone={badge.tone} label={isNew ? `${badge.label} · ${timeLabel}` : badge.label} />
         <MoneyText variant="headline" amountCents={order.totalCents} />
         {isNew && <ProfitText lines={buildOrderSaleLines(order, catalog)} discountCents={0} />}
       </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { PIX_KEY_TYPE_LABELS } from '../../lib/pix/pixDetails';
 import type { PixForm } from '../../lib/pix/usePixForm';
-import { ChipGroup, ChipScroller } from '../ui/Chip';
+import { ChipGroup } from '../ui/Chip';
 import { FormTextField } from '../ui/FormTextField';
 import type { TextFieldProps } from '../ui/TextField';
 
@@ -22,9 +22,14 @@ export function PixFields({ control }: Pick<PixForm, 'control'>): ReactElement {
   const { value: keyType, onChange: changeKeyType } = useController({ control, name: 'key.type' }).field;
   return (
     <>
-      <ChipScroller>
-        <ChipGroup label="Tipo da chave" options={KEY_TYPE_OPTIONS} value={keyType} onChange={changeKeyType} />
-      </ChipScroller>
+      <ChipGroup
+        isStretched
+        label="Tipo da chave"
+        options={KEY_TYPE_OPTIONS}
+        value={keyType}
+        onChange={changeKeyType}
+      />
+
       <FormTextField {...KEY_INPUT_PROPS[keyType]} control={control} name="key.text" label="Sua chave Pix" />
       <FormTextField
         control={control}

@@ -17,7 +17,7 @@ export function PixTestSheet({ details }: { details: PixDetails }): ReactElement
       title={`Teste de ${formatMoney(TEST_AMOUNT_CENTS)}`}
       subtitle="Cole o código no app do seu banco e veja se aparece o seu nome. Não precisa pagar."
     >
-      <QrCode label="QR code do Pix de teste" value={pixCode} size={180} />
+      <QrCode label="QR Code do Pix de teste" value={pixCode} size={180} />
       <Button icon="copy" label="Copiar código" onPress={() => copyText(pixCode, 'Código copiado')} />
     </Sheet>
   );

@@ -16,7 +16,9 @@ export function AccountIdentity(): ReactElement {
       <Avatar id={accountId} name={displayName} size={56} />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <AppText variant="smallTitle">{displayName}</AppText>
+          <AppText variant="smallTitle" numberOfLines={3}>
+            {displayName}
+          </AppText>
           <AppText variant="caption" color="muted">
             {email}
           </AppText>

@@ -19,6 +19,7 @@ import { Sheet } from '../ui/Sheet';
 export function StoreCard(): ReactElement {
   const storeUrl = useStoreUrl();
   const productCount = countStoreProducts(useCatalog());
+  const productCountText = productCount > 0 ? formatCount(productCount, 'produto', 'produtos') : 'ainda sem produtos';
   const shareStore = useShareStore();
   const requireConnection = useRequireConnection();
   const { copyText, openUrl } = useSharing();
@@ -27,10 +28,7 @@ export function StoreCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
-        <AppText
-          variant="caption"
-          color="muted"
-        >{`Minha loja · ${formatCount(productCount, 'produto', 'produtos')}`}</AppText>
+        <AppText variant="caption" color="muted">{`Minha loja · ${productCountText}`}</AppText>
         <AppText variant="button" selectable>
           {formatDisplayUrl(storeUrl)}
         </AppText>
@@ -57,7 +55,7 @@ export function StoreCard(): ReactElement {
           size="small"
           variant="link"
           icon="maximize"
-          label="QR code"
+          label="QR Code"
           onPress={() => openSheet(<StoreQrCodeSheet storeUrl={storeUrl} />)}
         />
       </ButtonRow>
@@ -67,8 +65,8 @@ export function StoreCard(): ReactElement {
 
 function StoreQrCodeSheet({ storeUrl }: { storeUrl: string }): ReactElement {
   return (
-    <Sheet title="QR code da loja" subtitle="A cliente aponta a câmera e a sua loja abre.">
-      <QrCode label="QR code da loja" value={storeUrl} size={220} />
+    <Sheet title="QR Code da loja" subtitle="A cliente aponta a câmera e a sua loja abre.">
+      <QrCode label="QR Code da loja" value={storeUrl} size={220} />
       <AppText variant="button" align="center">
         {formatDisplayUrl(storeUrl)}
       </AppText>

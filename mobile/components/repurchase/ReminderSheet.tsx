@@ -18,7 +18,7 @@ export function ReminderSheet({ card }: { card: RepurchaseCard }): ReactElement 
       title={`Lembrar ${getShortName(customer.name)}`}
       recipient={customer}
       initialText={buildReminderMessage(card, storeUrl)}
-      footnote={`Se não comprar, lembramos você de novo ${returnText}.`}
+      footnote={`Se a venda não sair, lembramos você ${returnText}.`}
       renderTextAction={(replaceText) => <AssistantWriteButton customerId={customer.id} onText={replaceText} />}
       onSent={() => recordReminder(card)}
     />

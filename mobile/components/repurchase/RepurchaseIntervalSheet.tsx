@@ -69,7 +69,7 @@ function IntervalFormSheet({ customer, usage }: { customer: Customer; usage: Pro
         suffix="dias"
         hint={productDays ? `O padrão do produto é ${formatDayCount(productDays)}.` : 'Sem duração, não há lembrete.'}
       />
-      <Button label="Salvar" onPress={handleSubmit(({ intervalDays }) => saveInterval(target, intervalDays))} />
+      <Button label="Salvar duração" onPress={handleSubmit(({ intervalDays }) => saveInterval(target, intervalDays))} />
       <ButtonRow>
         {Boolean(usage.preference?.intervalDays) && (
           <Button variant="link" label="Voltar ao padrão" onPress={() => saveInterval(target, null)} />

@@ -43,7 +43,13 @@ export function DownPaymentSheet({ totalCents, downPayment, onSubmit }: DownPaym
       hasChanges={formState.isDirty}
     >
       <FormTextField control={control} name="amountCents" kind="money" label="Quanto você recebeu?" />
-      <ChipGroup label="Forma da entrada" options={PAYMENT_METHOD_OPTIONS} value={method} onChange={setMethod} />
+      <ChipGroup
+        isStretched
+        label="Forma da entrada"
+        options={PAYMENT_METHOD_OPTIONS}
+        value={method}
+        onChange={setMethod}
+      />
       <ButtonRow>
         {downPayment && <Button variant="secondary" label="Tirar entrada" onPress={() => submitDownPayment(null)} />}
         <Button

@@ -47,6 +47,7 @@ export function SaleDiscountSheet({ subtotalCents, discountCents, onSubmit }: Sa
     >
       <FormTextField control={control} name="amount" kind="money" label="Valor do desconto" />
       <ChipGroup
+        isStretched
         label="Desconto em porcentagem"
         options={PERCENT_OPTIONS}
         value={PERCENT_OPTIONS.find(({ value }) => formatPercentAmount(value) === amountText)?.value ?? null}

@@ -60,7 +60,7 @@ export function SaleLineSheet({ line, onSubmit, onRemove }: SaleLineSheetProps):
   return (
     <Sheet
       title={productRef ? name : 'Outro produto'}
-      subtitle="Vale só para esta venda. Para um brinde, use preço 0."
+      subtitle="Vale só para esta venda. Para um brinde, use preço zero."
       hasChanges={formState.isDirty}
     >
       {!productRef && <FormTextField control={control} name="name" label="Produto" />}

@@ -61,7 +61,7 @@ function SaleLineRow({ line, onChange }: { line: SaleLine; onChange(line: SaleLi
   return (
     <ListRow
       title={line.name}
-      subtitle={`${priceText} · ${line.unitCostCents === null ? 'sem custo' : 'alterar'}`}
+      subtitle={`${priceText} · ${line.unitCostCents === null ? 'falta o custo' : 'alterar'}`}
       leading={<SaleLinePhoto line={line} />}
       action={
         <Stepper

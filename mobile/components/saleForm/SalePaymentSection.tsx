@@ -25,10 +25,12 @@ export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
   const instalments = previewInstalments(draft, editedSale);
   const paidCents = editedSale ? calculatePaidCents(editedSale) : 0;
   const isCredit = draft.method === 'credit';
+  const remainderText = instalments.length > 0 ? ' As parcelas abaixo são só do que falta.' : '';
 
   return (
     <Section title="Pagamento">
       <ChipGroup
+        isStretched
         label="Forma de pagamento"
         options={SALE_METHOD_OPTIONS}
         value={draft.method}
@@ -38,7 +40,7 @@ export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
         <Notice
           tone="accent"
           icon="check-circle"
-          message={`O que ela já pagou, ${formatMoney(paidCents)}, continua valendo.`}
+          message={`O que ela já pagou, ${formatMoney(paidCents)}, continua valendo.${remainderText}`}
         />
       )}
       {!editedSale && !isCredit && (
@@ -76,7 +78,14 @@ function DownPaymentControl({ form: { draft, changeDraft } }: { form: SaleForm }
 
   if (!draft.downPayment) {
     return totalCents > 0 ? (
-      <Button variant="link" icon="plus" label="Recebi uma entrada" onPress={editDownPayment} style={styles.link} />
+      <Button
+        variant="link"
+        size="small"
+        icon="plus"
+        label="Recebi uma entrada"
+        onPress={editDownPayment}
+        style={styles.link}
+      />
     ) : null;
   }
   return (

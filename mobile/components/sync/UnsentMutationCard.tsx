@@ -53,7 +53,7 @@ export function UnsentMutationCard({ mutation }: { mutation: QueuedMutation }): 
             color="muted"
           >{`Você anotou ${formatRelativeDate(toCalendarDate(createdAt), today)}`}</AppText>
         </View>
-        {failure ? <Badge tone="danger" label="Não salvou" /> : <Badge label="Aguardando" />}
+        {failure ? <Badge tone="danger" label="Não foi salva" /> : <Badge label="Aguardando" />}
       </View>
       {failure && (
         <>

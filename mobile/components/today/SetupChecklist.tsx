@@ -1,25 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { buildAccountWrite } from '../../lib/account/accountWrites';
-import { useAccount, useCatalog } from '../../lib/account/dataHooks';
-import { useSyncState } from '../../lib/account/syncHooks';
 import { useSaveMutation } from '../../lib/account/useSaveMutation';
 import type { MutationDraft } from '../../lib/sync/syncState';
-import { listSetupSteps } from '../../lib/today/setupSteps';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { CheckMark } from '../ui/CheckMark';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { useSetupSteps } from './useSetupSteps';
 
 function buildDismissalDraft(setupChecklistDismissed: boolean): MutationDraft {
   return { description: 'Primeiros passos', writes: [buildAccountWrite({ setupChecklistDismissed })] };
 }
 
 export function SetupChecklist(): ReactElement | null {
-  const collections = useSyncState((state) => state.collections);
-  const steps = listSetupSteps(useAccount(), collections, useCatalog());
+  const steps = useSetupSteps();
   const saveMutation = useSaveMutation();
   if (steps.length === 0) return null;
 

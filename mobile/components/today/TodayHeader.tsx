@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { IconCircle } from '../ui/IconCircle';
 import { Touchable } from '../ui/Touchable';
+import { useIsCompactLayout } from '../ui/useIsCompactLayout';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -23,6 +24,7 @@ export function TodayHeader({ newOrderCount }: { newOrderCount: number }): React
   const { accountId } = useSignedInAccount();
   const { clock } = useServices();
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const [openedAt, setOpenedAt] = useState(() => clock.now());
   useAppResume(() => setOpenedAt(clock.now()));
 
@@ -35,7 +37,7 @@ export function TodayHeader({ newOrderCount }: { newOrderCount: number }): React
         <AppText variant="caption" color="muted">
           {formatWeekdayDate(today)}
         </AppText>
-        <AppText variant="smallTitle" role="heading" numberOfLines={2}>
+        <AppText variant={isCompact ? 'compactTitle' : 'smallTitle'} role="heading" numberOfLines={2}>
           {formatDayGreeting(displayName, openedAt)}
         </AppText>
       </View>

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { useIsCompactLayout, useScaledWidth } from '../ui/useIsCompactLayout';
 
 interface TodayRowProps extends Omit<ListRowProps, 'action'> {
   actionLabel: string;
   onAction(): void;
 }
 
-// Screen widths in points at 100% text. Below each, that part would leave too little room for the name.
-const MIN_WIDTH_FOR_PICTURE = 350;
+/** Below this scaled width, a button beside the name would leave it too little room. */
 const MIN_WIDTH_FOR_INLINE_ACTION = 270;
 
 /** A row that opens its record, with its one action beside or under it. */
 export function TodayRow({ actionLabel, onAction, leading, ...rowProps }: TodayRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
+  const scaledWidth = useScaledWidth();
+  const isCompact = useIsCompactLayout();
   const button = (
     <Button
       variant="soft"
@@ -27,7 +27,7 @@ export function TodayRow({ actionLabel, onAction, leading, ...rowProps }: TodayR
     />
   );
   if (scaledWidth >= MIN_WIDTH_FOR_INLINE_ACTION)
-    return <ListRow {...rowProps} leading={scaledWidth >= MIN_WIDTH_FOR_PICTURE && leading} action={button} />;
+    return <ListRow {...rowProps} leading={!isCompact && leading} action={button} />;
 
   return (
     <>

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentDark,
   },
   received: { paddingBottom: 6, borderBottomWidth: 1, borderColor: colors.accentDarkDivider },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingVertical: spacing.sm },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.sm },
   stat: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

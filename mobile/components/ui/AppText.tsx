@@ -8,8 +8,12 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** "400 ml" in a product name must wrap as one word. */
-const QUANTITY_UNIT_PATTERN = /(\d) (ml|g|kg|L)(?= |$)/g;
+/** Matches "400 ml", "há 3 dias", "9 de jan", "em 3x" and the space before a separator dot. */
+const UNBREAKABLE_PHRASE_PATTERN = /(há )?\d+ (ml|g|kg|L|min|dias?|mês|meses|de [a-z]{3})\b|em \d+x| ·/g;
+
+function insertNonBreakingSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PHRASE_PATTERN, (phrase) => phrase.replace(/ /g, '\u00a0'));
+}
 
 export function AppText({
   variant = 'body',
@@ -34,7 +38,7 @@ export function AppText({
         style,
       ]}
     >
-      {typeof children === 'string' ? children.replace(QUANTITY_UNIT_PATTERN, '$1\u00a0$2') : children}
+      {typeof children === 'string' ? insertNonBreakingSpaces(children) : children}
     </Text>
   );
 }

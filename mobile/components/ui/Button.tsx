@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type PressHandler } from './Touchable';
 
@@ -43,6 +44,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const color = LABEL_COLORS[variant];
   const isSmall = size === 'small';
+  const isInButtonRow = useContext(IsInButtonRowContext);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -50,7 +52,7 @@ export function Button({
       disabled={disabled}
       hitSlop={isSmall ? spacing.xs : 0}
       onPress={() => !isBusy && onPress()}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], isInButtonRow && styles.stretched, styles[variant], style]}
     >
       {(isPending) => (
         <>
@@ -81,6 +83,8 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: 20 },
   medium: { minHeight: 46, paddingHorizontal: spacing.md, gap: 6 },
   small: { minHeight: 36, paddingHorizontal: 14, gap: 6 },
+  // The row stretches the button, so a small padding only delays wrapping.
+  stretched: { paddingHorizontal: 10 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.buttonBorder },
   soft: { backgroundColor: colors.accentSoft },

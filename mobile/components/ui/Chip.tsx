@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../lib/theme';
+import { colors, radii, sizes, spacing } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type PressHandler } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export interface Option<Value> {
   value: Value;
@@ -16,12 +17,15 @@ interface ChipProps {
   onPress: PressHandler;
   icon?: IconName;
   role?: 'radio' | 'checkbox' | 'button';
+  /** Shares the row's width with the other chips, for a choice in a form. */
+  isStretched?: boolean;
 }
 
 /** Brings the 38-point chip to a 44-point target. */
 const HIT_SLOP = 3;
 
-export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, icon, role = 'radio', isStretched }: ChipProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const color = isSelected ? 'inverse' : 'text';
   return (
     <Touchable
@@ -30,7 +34,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipP
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isCompact && styles.compact, isStretched && styles.stretched, isSelected && styles.selected]}
     >
       <AppText variant="label" color={color}>
         {label}
@@ -69,7 +73,8 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
-}: OptionGroupProps<Value>): ReactElement {
+  isStretched,
+}: OptionGroupProps<Value> & Pick<ChipProps, 'isStretched'>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -77,6 +82,7 @@ export function ChipGroup<Value extends string | number>({
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
+          isStretched={isStretched}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -96,6 +102,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  compact: { paddingHorizontal: 10 },
+  stretched: { flexGrow: 1, justifyContent: 'center', minWidth: sizes.touchTarget, paddingHorizontal: 6 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -HIT_SLOP },

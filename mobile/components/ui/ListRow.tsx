@@ -4,6 +4,7 @@ import { sizes, spacing, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type PressHandler } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
@@ -33,13 +34,15 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const contentStyle = [styles.content, isCompact && styles.compactContent];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={isCompact ? 3 : 2}>
             {title}
           </AppText>
           {titleMark}
@@ -58,11 +61,11 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable {...touchableProps} onPress={onPress} style={styles.content}>
+        <Touchable {...touchableProps} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </View>
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: 11,
   },
+  compactContent: { gap: spacing.sm },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailing: { alignItems: 'flex-end', gap: 2 },

@@ -12,7 +12,7 @@ interface NotFoundScreenProps {
 
 export function NotFoundScreen({
   title,
-  message = 'Esse registro foi excluído ou o link está errado.',
+  message = 'Não está mais na sua conta, ou o link veio incompleto.',
 }: NotFoundScreenProps): ReactElement {
   return (
     <ScreenLayout header={<NavigationBar />}>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,12 +17,22 @@ interface ScreenLayoutProps {
 
 const FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
 
+/** The height of the home bar, when the screen's content scrolls under it. */
+const BottomInsetContext = createContext(0);
+
+/** Returns the padding after the last item of a screen's scrolling content. */
+export function useContentBottomPadding(): number {
+  return spacing.xl + useContext(BottomInsetContext);
+}
+
 export function ScreenLayout({ header, footer, isTab, children }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab || footer ? 0 : insets.bottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <View style={styles.body}>{children}</View>
+      <BottomInsetContext value={isTab || footer ? 0 : insets.bottom}>
+        <View style={styles.body}>{children}</View>
+      </BottomInsetContext>
       {footer ? (
         <KeyboardStickyView enabled={!isTab} offset={{ opened: insets.bottom }}>
           <FooterBar bottomInset={isTab ? 0 : insets.bottom}>{footer}</FooterBar>
@@ -38,13 +48,14 @@ export function FooterBar({ bottomInset, children }: { bottomInset: number; chil
 
 /** Padded, evenly spaced content that scrolls, and keeps the focused field and its error above the footer. */
 export function ScrollContent({ isCentered, children }: { isCentered?: boolean; children: ReactNode }): ReactElement {
+  const paddingBottom = useContentBottomPadding();
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOOTER_HEIGHT + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scroller}
     >
-      <View style={[styles.content, isCentered && styles.centered]}>{children}</View>
+      <View style={[styles.content, { paddingBottom }, isCentered && styles.centered]}>{children}</View>
     </KeyboardAwareScrollView>
   );
 }
@@ -66,7 +77,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
   },
   centered: { justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../lib/theme';
+import { useContentBottomPadding } from './ScreenLayout';
 
 export interface VirtualListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -17,12 +18,13 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** A FlashList with the screen's padding and keyboard behavior. */
 export function VirtualList<Item>({ header, emptyState, ...listProps }: VirtualListProps<Item>): ReactElement {
+  const paddingBottom = useContentBottomPadding();
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={emptyState}
       {...listProps}
@@ -36,7 +38,6 @@ export function CardSeparator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
   separator: { height: spacing.md },
 });

@@ -4,13 +4,13 @@ import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { BirthdayRow } from '../../../components/today/BirthdayRow';
 import { DueRepurchaseRow } from '../../../components/today/DueRepurchaseRow';
 import { NewOrdersRow } from '../../../components/today/NewOrdersRow';
+import { NothingPendingState } from '../../../components/today/NothingPendingState';
 import { ReceivableRow } from '../../../components/today/ReceivableRow';
 import { RepurchaseListLink } from '../../../components/today/RepurchaseListLink';
 import { SetupChecklist } from '../../../components/today/SetupChecklist';
 import { TodayHeader } from '../../../components/today/TodayHeader';
 import { TodaySection } from '../../../components/today/TodaySection';
 import { TotalsCard } from '../../../components/today/TotalsCard';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScreenLayout, ScrollContent } from '../../../components/ui/ScreenLayout';
 import { routes } from '../../../lib/routes';
 import { hasPendingItems } from '../../../lib/today/todayData';
@@ -48,13 +48,7 @@ export default function TodayScreen(): ReactElement {
           listRoute={routes.repurchase}
           renderRow={(card) => <DueRepurchaseRow key={card.customer.id} card={card} />}
         />
-        {!hasPendingItems(data) && (
-          <EmptyState
-            icon="check"
-            title="Nada pendente hoje"
-            message="Aniversários, cobranças, reposições e pedidos vão aparecer aqui."
-          />
-        )}
+        {!hasPendingItems(data) && <NothingPendingState />}
         {data.hasReminders && data.repurchaseCards.length === 0 && <RepurchaseListLink />}
         <SetupChecklist />
       </ScrollContent>

@@ -27,7 +27,7 @@ export default function OrdersScreen(): ReactElement {
           <>
             <ScreenTitle
               title="Pedidos da loja"
-              subtitle={newCount > 0 ? `${newCount} esperando você` : 'Tudo respondido'}
+              subtitle={newCount > 0 ? `${newCount} esperando você` : 'O que as clientes pedem pelo seu link'}
             />
             <SyncBanner />
             <ChipScroller>

@@ -50,7 +50,7 @@ export default function AccountDeletionScreen(): ReactElement {
         <ScreenTitle title="Excluir conta" />
         <AppText color="muted">
           Apagamos suas clientes, vendas, parcelas, pedidos, produtos e fotos, em todos os seus celulares. Sua loja sai
-          do ar, e o endereço dela não pode ser usado de novo.
+          do ar, e o link dela não pode ser usado de novo.
         </AppText>
         <Notice tone="danger" icon="alert-triangle" message="Depois de excluir, não dá para recuperar nada." />
         <Section title="Antes, guarde uma cópia">

@@ -22,6 +22,7 @@ export default function PixDetailsScreen(): ReactElement {
   const { allowLeaving } = useLeaveGuard(hasChanges);
   const { openSheet } = useSheets();
   const showToast = useShowToast();
+  const purposeText = details ? 'As cobranças já saem com o código.' : 'Cadastre sua chave para cobrar por Pix.';
 
   function handleSaved(): void {
     showToast({ message: 'Chave Pix salva' });
@@ -35,10 +36,7 @@ export default function PixDetailsScreen(): ReactElement {
       footer={<Button label="Salvar chave" onPress={() => savePixDetails(handleSaved)} />}
     >
       <ScrollContent>
-        <ScreenTitle
-          title="Chave Pix"
-          subtitle="As cobranças já saem com o código. O dinheiro cai direto na sua conta."
-        />
+        <ScreenTitle title="Chave Pix" subtitle={`${purposeText} O dinheiro cai direto na sua conta.`} />
         <PixFields control={control} />
         {details && !hasChanges && (
           <RowGroup>
