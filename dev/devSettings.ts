@@ -5,6 +5,8 @@ import { FUNCTIONS_REGION } from '@freguesia/domain/functionsRegion';
 /** The `demo-` prefix keeps the Firebase CLI from calling any real project. */
 export const DEV_PROJECT_ID = 'demo-freguesia';
 
+export const DEV_SUPPORT_EMAIL = 'suporte@example.com';
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** firebase.dev.json repeats the emulators' ports. */

@@ -8,7 +8,7 @@ import { version as appVersion } from '@freguesia/mobile/package.json';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { buildDevStoreBaseUrl, DEV_PORTS, DEV_PROJECT_ID } from './devSettings';
+import { buildDevStoreBaseUrl, DEV_PORTS, DEV_PROJECT_ID, DEV_SUPPORT_EMAIL } from './devSettings';
 
 /** Returns the production Firebase adapters, connected to the emulators on `host`. */
 export function createEmulatorServices(
@@ -21,5 +21,8 @@ export function createEmulatorServices(
   connectFunctionsEmulator(clients.functions, host, DEV_PORTS.functions);
 
   const storeBaseUrl = buildDevStoreBaseUrl(host);
-  return { settings: { storeBaseUrl, appVersion }, ...createFirebaseServices(clients, storeBaseUrl) };
+  return {
+    settings: { storeBaseUrl, supportEmail: DEV_SUPPORT_EMAIL, appVersion },
+    ...createFirebaseServices(clients, storeBaseUrl),
+  };
 }

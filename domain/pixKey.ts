@@ -6,6 +6,7 @@ import { formatPhone, parsePhone, PHONE_ERROR_MESSAGES, type PhoneErrorCode } fr
 
 type PixKeyErrorCode =
   | PhoneErrorCode
+  | 'notAPhone'
   | 'landline'
   | 'missingNinthDigit'
   | 'invalidCpfFormat'
@@ -20,6 +21,7 @@ export const PIX_KEY_ERROR_MESSAGES: Record<PixKeyErrorCode, string> = {
   ...PHONE_ERROR_MESSAGES,
   empty: 'Digite sua chave Pix.',
   serviceNumber: 'Use um celular, não um número de atendimento.',
+  notAPhone: 'Isso não é um celular. Confira o tipo da chave.',
   landline: 'Use um celular: telefone fixo não serve como chave Pix.',
   missingNinthDigit: 'Falta um número. O celular tem nove, além do DDD.',
   invalidCpfFormat: 'O CPF tem 11 números.',
@@ -91,6 +93,7 @@ function parseEmailKey(text: string): PixKeyResult {
 }
 
 function parsePhoneKey(text: string): PixKeyResult {
+  if (text.includes('@') || !/\d/.test(text)) return { errorCode: 'notAPhone' };
   const result = parsePhone(text);
   if ('errorCode' in result) return result;
 

@@ -50,9 +50,10 @@ const NAME_WORD_PATTERN = /\p{L}[\p{L}\p{M}'’]*/gu;
 const PARTICLE_PATTERN = /^(d[aeo]s?|e)$/i;
 const TITLE_PATTERN = /^(d|dona|seu|sra?|dra?|profa?|tia|tio|vó|irmã|pastora?)$/i;
 
-/** Returns the first run of letters in `name`, so never a digit or an emoji, or '' when there is none. */
+/** Returns the first run of letters in `name`, or ''. A title gives '' too, since a surname can follow it. */
 export function getFirstName(name: string): string {
-  return name.match(NAME_WORD_PATTERN)?.[0] ?? '';
+  const firstWord = name.match(NAME_WORD_PATTERN)?.[0] ?? '';
+  return TITLE_PATTERN.test(firstWord) ? '' : firstWord;
 }
 
 /** Returns the initials of the first two words of `name`, particles aside. */

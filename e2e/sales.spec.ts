@@ -88,3 +88,13 @@ test('editing a sale keeps its payment and splits the rest again', async ({ page
       instalments: [{ amountCents: 6330 }, { amountCents: 4335 }, { amountCents: 4335 }],
     });
 });
+
+test('the second tap of a double tap does not press the control that appears under it', async ({ page, openApp }) => {
+  await openDemo(openApp, '/sales/new?customerId=luana-dias&productRefs=aurora_20418');
+
+  // "Salvar venda" lies over the Catálogo and Vendas tabs.
+  await page.getByRole('button', { name: 'Salvar venda' }).dblclick({ delay: 60 });
+
+  await expect(page.getByText(/^Venda de .* salva$/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Hoje' })).toHaveAttribute('aria-selected', 'true');
+});

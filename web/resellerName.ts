@@ -1,11 +1,11 @@
-import { getFirstName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/text';
 import type { StoreProfile } from './storeApi';
 
 export function formatStoreTitle(profile: StoreProfile): string {
   return `Loja de ${profile.displayName}`;
 }
 
-/** Returns the reseller's first name, or her whole display name when it has no letters. */
+/** Returns the reseller's short name, or her whole display name when it has no letters. */
 export function getResellerName(profile: StoreProfile): string {
-  return getFirstName(profile.displayName) || profile.displayName;
+  return getShortName(profile.displayName) || profile.displayName;
 }

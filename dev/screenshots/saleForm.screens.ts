@@ -79,3 +79,16 @@ test('failed save', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Salvar venda' }).click();
   await app.capture('sale-form/save-failed');
 });
+
+test('correcting a paid sale', async ({ app, page }) => {
+  await app.open('/sales');
+  await page
+    .getByRole('button', { name: /^Sônia Alves/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Mais opções' }).click();
+  await page.getByRole('button', { name: 'Editar venda' }).click();
+  await app.capture('sale-form/edit-paid');
+  await page.getByRole('radio', { name: 'Fiado' }).click();
+  await app.capture('sale-form/edit-paid-to-credit');
+});

@@ -1,6 +1,7 @@
 import type { Services } from '@freguesia/mobile/lib/services';
 import { version as appVersion } from '@freguesia/mobile/package.json';
 import type { AccountData } from '../demo/accountData';
+import { DEV_SUPPORT_EMAIL } from '../devSettings';
 import { createFailureInjector, type FailureInjector } from './failureInjector';
 import { createMemoryAuth } from './memoryAuth';
 import { createDemoPhoto, createMemoryMediaStore } from './memoryMediaStore';
@@ -66,7 +67,7 @@ export function createStandInServices(options: StandInOptions = {}): { services:
 
   const services: Services = {
     ...phone.services,
-    settings: { storeBaseUrl: STORE_BASE_URL, appVersion },
+    settings: { storeBaseUrl: STORE_BASE_URL, supportEmail: DEV_SUPPORT_EMAIL, appVersion },
     clock,
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     storage: createFailableStorage(failures),

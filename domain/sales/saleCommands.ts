@@ -150,22 +150,23 @@ function editSale(sale: SaleFields, { fields, plan, isPlanChanged }: EditSale): 
       paidCents,
     });
   }
-  // An instalment with payments keeps its number, which queued commands refer to, and shrinks to what was paid.
-  const paidInstalments = listInstalmentBalances(sale)
-    .filter(({ payments }) => payments.length > 0)
+  const shares = buildInstalments({ ...plan, totalCents: editedSale.totalCents - paidCents });
+  const reusedInstalments = isPlanChanged ? [] : listUnpaidInstalments(sale).slice(0, shares.length);
+  const shareCentsByNumber = new Map(
+    reusedInstalments.map(({ instalmentNumber }, index) => [instalmentNumber, shares[index]?.amountCents]),
+  );
+
+  // An instalment keeps its number, which queued commands refer to. It holds what was paid, plus its share if reused.
+  const keptInstalments = listInstalmentBalances(sale)
     .map(({ instalmentNumber, dueDate, payments }) => ({
       instalmentNumber,
-      amountCents: calculatePaidCents({ payments }),
+      amountCents: calculatePaidCents({ payments }) + (shareCentsByNumber.get(instalmentNumber) ?? 0),
       dueDate,
-    }));
-  const lastPaidNumber = Math.max(0, ...paidInstalments.map(({ instalmentNumber }) => instalmentNumber));
-  const keptDueDates = isPlanChanged ? [] : listUnpaidInstalments(sale).map(({ dueDate }) => dueDate);
-  const unpaidInstalments = buildInstalments({ ...plan, totalCents: editedSale.totalCents - paidCents }).map(
-    ({ instalmentNumber, amountCents, dueDate }, index) => ({
-      instalmentNumber: lastPaidNumber + instalmentNumber,
-      amountCents,
-      dueDate: keptDueDates[index] ?? dueDate,
-    }),
-  );
-  return { ...editedSale, instalments: [...paidInstalments, ...unpaidInstalments] };
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
+  const lastKeptNumber = Math.max(0, ...keptInstalments.map(({ instalmentNumber }) => instalmentNumber));
+  const addedInstalments = shares
+    .slice(reusedInstalments.length)
+    .map((share, index) => ({ ...share, instalmentNumber: lastKeptNumber + index + 1 }));
+  return { ...editedSale, instalments: [...keptInstalments, ...addedInstalments] };
 }

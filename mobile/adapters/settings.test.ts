@@ -6,6 +6,7 @@ const VALID_ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'example-project',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'example-key',
   EXPO_PUBLIC_STORE_BASE_URL: 'https://example.com/loja',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'suporte@example.com',
 };
 
 beforeEach(() => {

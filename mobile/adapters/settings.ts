@@ -13,8 +13,14 @@ export function readSettings(): Services['settings'] & { firebaseOptions: Fireba
   const projectId = requireSetting('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID);
   const apiKey = requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY);
   const storeBaseUrl = requireSetting('EXPO_PUBLIC_STORE_BASE_URL', process.env.EXPO_PUBLIC_STORE_BASE_URL);
+  const supportEmail = requireSetting('EXPO_PUBLIC_SUPPORT_EMAIL', process.env.EXPO_PUBLIC_SUPPORT_EMAIL);
   if (!storeBaseUrl.startsWith('https://')) {
     throw new Error(`Setting EXPO_PUBLIC_STORE_BASE_URL must start with https://, received ${storeBaseUrl}`);
   }
-  return { firebaseOptions: { projectId, apiKey }, storeBaseUrl: storeBaseUrl.replace(/\/+$/, ''), appVersion };
+  return {
+    firebaseOptions: { projectId, apiKey },
+    storeBaseUrl: storeBaseUrl.replace(/\/+$/, ''),
+    supportEmail,
+    appVersion,
+  };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootNavigator } from '../components/shell/RootNavigator';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { SessionProvider } from '../lib/session/sessionContext';
 import { TodayProvider } from '../lib/useToday';
 
@@ -18,7 +19,9 @@ export default function RootLayout(): ReactElement {
         <StatusBar style="dark" />
         <TodayProvider>
           <SessionProvider>
-            <RootNavigator />
+            <DoubleTapGuard>
+              <RootNavigator />
+            </DoubleTapGuard>
           </SessionProvider>
         </TodayProvider>
       </KeyboardProvider>

@@ -25,5 +25,5 @@ export default function OnboardingScreen(): ReactElement {
   }
   if (step === 'networks') return <NetworksStep onBack={() => setStep('pix')} />;
   if (step === 'pix') return <PixStep onBack={() => setStep('whatsapp')} onNext={() => setStep('networks')} />;
-  return <WhatsappStep onBack={signOut} onNext={() => setStep('pix')} />;
+  return <WhatsappStep onNext={() => setStep('pix')} />;
 }

@@ -1,5 +1,6 @@
 import { formatCount } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
+import { SupportButton } from '../components/profile/SupportButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Notice } from '../components/ui/Notice';
@@ -20,6 +21,7 @@ export default function SuspendedScreen(): ReactElement {
           title="Conta suspensa"
           message="O aplicativo e a sua loja ficam parados enquanto a conta estiver suspensa. Seus dados continuam guardados."
         >
+          <SupportButton />
           <Button variant="secondary" label="Sair da conta" onPress={signOut} />
         </EmptyState>
         {unsentCount > 0 && (

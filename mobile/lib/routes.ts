@@ -23,7 +23,8 @@ export const routes = {
   customer: (customerId: string): string => `/customers/${customerId}`,
   editCustomer: (customerId: string): string => `/customers/${customerId}/edit`,
   repurchase: '/repurchase',
-  sales: '/sales',
+  /** `monthDate` is any date of the month to show. */
+  sales: (monthDate: string): string => `/sales?monthDate=${monthDate}`,
   newSale: buildNewSaleRoute,
   sale: (saleId: string): string => `/sales/${saleId}`,
   editSale: (saleId: string): string => `/sales/${saleId}/edit`,

@@ -148,7 +148,7 @@ export interface DatePickerDialogProps {
 /** Everything outside the app's own logic. An entry point builds it and passes it to `App`. */
 export interface Services {
   /** `storeBaseUrl` has no trailing slash. */
-  settings: { storeBaseUrl: string; appVersion: string };
+  settings: { storeBaseUrl: string; supportEmail: string; appVersion: string };
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;

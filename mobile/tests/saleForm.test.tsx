@@ -139,3 +139,16 @@ test('a conversion is refused when another phone resolved the order while the fo
 
   expect(screen.getByText('Esse pedido já virou venda ou foi recusado.')).toBeOnTheScreen();
 });
+
+test('correcting a paid sale to credit removes its payment and makes it due in a month', async () => {
+  const app = await fillCustomSale();
+  await pressControl('Salvar venda');
+  await app.restartApp(`/sales/${listSales(app)[0].id}/edit`);
+
+  await pressControl('Fiado', 'radio');
+  await pressControl('Salvar venda');
+
+  expect(listSales(app)).toMatchObject([
+    { payments: [], instalments: [{ amountCents: 10_000, dueDate: '2027-02-12' }] },
+  ]);
+});

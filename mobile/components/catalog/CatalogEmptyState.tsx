@@ -1,28 +1,22 @@
-import { formatInteger } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCatalog } from '../../lib/account/dataHooks';
 import { useSyncState } from '../../lib/account/syncHooks';
-import {
-  hasActiveFilter,
-  listVisibleProducts,
-  NO_FILTERS,
-  selectSegmentEntries,
-  type CatalogListOptions,
-} from '../../lib/catalog/catalogList';
+import { hasActiveFilter, NO_FILTERS, selectSegmentEntries } from '../../lib/catalog/catalogList';
 import type { CatalogList } from '../../lib/catalog/useCatalogList';
 import { routes } from '../../lib/routes';
 import { Button } from '../ui/Button';
 import { EmptyState, NoResultsState } from '../ui/EmptyState';
+import { OtherSegmentButton } from './OtherSegmentButton';
 import { ProductGridSkeleton } from './ProductGridSkeleton';
 
 export function CatalogEmptyState({ list }: { list: CatalogList }): ReactElement {
-  const { appliedOptions, hasLinkedNetwork, openProductForm } = list;
-  const segmentEntries = selectSegmentEntries(useCatalog())[appliedOptions.segment];
+  const { options, hasLinkedNetwork, openProductForm } = list;
+  const segmentEntries = selectSegmentEntries(useCatalog())[options.segment];
   const isLoading = useSyncState((state) => state.loadingNetworkIds.length > 0);
 
   if (segmentEntries.length > 0) return <NoMatchState list={list} />;
-  if (appliedOptions.segment === 'own') {
+  if (options.segment === 'own') {
     return (
       <EmptyState
         icon="gift"
@@ -52,9 +46,8 @@ export function CatalogEmptyState({ list }: { list: CatalogList }): ReactElement
 
 /** Offers the most likely next action: clearing the filters, the other segment's matches, or a new product. */
 function NoMatchState({ list }: { list: CatalogList }): ReactElement {
-  const { appliedOptions, changeOptions, openProductForm } = list;
-  const catalog = useCatalog();
-  if (hasActiveFilter(appliedOptions)) {
+  const { options, changeOptions, openProductForm } = list;
+  if (hasActiveFilter(options)) {
     return (
       <EmptyState
         icon="filter"
@@ -67,17 +60,10 @@ function NoMatchState({ list }: { list: CatalogList }): ReactElement {
     );
   }
 
-  const isOwnSegment = appliedOptions.segment === 'own';
-  const otherOptions: CatalogListOptions = { ...appliedOptions, segment: isOwnSegment ? 'network' : 'own' };
-  const otherMatchCount = listVisibleProducts(catalog, otherOptions).length;
   return (
     <NoResultsState>
-      {otherMatchCount > 0 ? (
-        <Button
-          variant="secondary"
-          label={`Ver ${formatInteger(otherMatchCount)} em ${isOwnSegment ? 'Marcas' : 'Meus produtos'}`}
-          onPress={() => changeOptions(otherOptions)}
-        />
+      {list.otherSegmentMatchCount > 0 ? (
+        <OtherSegmentButton list={list} />
       ) : (
         <Button variant="secondary" label="Cadastrar produto" onPress={openProductForm} />
       )}

@@ -15,6 +15,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { Button } from '../ui/Button';
 import type { Option } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { ScreenTitle } from '../ui/ScreenTitle';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -54,6 +55,13 @@ export function CatalogHeader({ list, selection }: { list: CatalogList; selectio
       />
       <SyncBanner />
       {failedPhotoCount > 0 && <FailedPhotosNotice photoCount={failedPhotoCount} />}
+      {list.products.length > 0 && !isSelecting && countStoreProducts(catalog) === 0 && (
+        <Notice
+          icon="shopping-bag"
+          message="Sua loja ainda está vazia."
+          action={{ label: 'Colocar produtos', onPress: () => selection.selectProducts(list.products) }}
+        />
+      )}
       <SegmentedControl
         label="Tipo de produto"
         options={SEGMENT_OPTIONS}

@@ -1,9 +1,9 @@
 import { useAccount } from '../../lib/account/dataHooks';
+import { router } from 'expo-router';
 import { useSaveMutation } from '../../lib/account/useSaveMutation';
 import { buildDeleteCustomerMutations, describeCustomerDeletion } from '../../lib/customers/customerMutations';
 import type { CustomerProfile } from '../../lib/customers/customerProfile';
 import { buildStatement } from '../../lib/customers/customerStatement';
-import { navigateBack } from '../../lib/navigateBack';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { useServices } from '../../lib/servicesContext';
 import { useToday } from '../../lib/useToday';
@@ -52,7 +52,8 @@ export function useProfileActions({ customer, sales }: CustomerProfile): Profile
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    navigateBack();
+    // A screen below can be one of her sales or orders, which are deleted with her.
+    router.dismissAll();
     await saveMutation(buildDeleteCustomerMutations(customer, sales), { successMessage: 'Cliente excluída' });
   }
 

@@ -7,17 +7,18 @@ import { Button } from '../ui/Button';
 
 interface PaymentDateButtonProps {
   value: CalendarDate;
+  minimumDate: CalendarDate | undefined;
   onChange(date: CalendarDate): void;
 }
 
 /** A date field that fits beside a sheet's title, which leaves room above the keyboard. */
-export function PaymentDateButton({ value, onChange }: PaymentDateButtonProps): ReactElement {
+export function PaymentDateButton({ value, minimumDate, onChange }: PaymentDateButtonProps): ReactElement {
   const pickDate = usePickDate();
   const today = useToday();
   const dateLabel = formatDayLabel(value, today);
 
   async function changeDate(): Promise<void> {
-    const date = await pickDate({ title: 'Data do pagamento', initialDate: value, maximumDate: today });
+    const date = await pickDate({ title: 'Data do pagamento', initialDate: value, minimumDate, maximumDate: today });
     if (date) onChange(date);
   }
 

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useCustomer, useCustomerSales } from '../../lib/account/dataHooks';
 import { useSaveMutation } from '../../lib/account/useSaveMutation';
 import type { PaymentDetails } from '../../lib/ledger/paymentFormSchema';
+import { findEarliestDate } from '../../lib/ledger/earliestDate';
 import {
   buildEditPaymentMutations,
   buildRemovePaymentChange,
@@ -32,6 +33,7 @@ export function PaymentSheet({ customerId, payment }: PaymentSheetProps): ReactE
   const today = useToday();
   // Fixed on opening, so that the closing sheet keeps its title after a removal.
   const [parts] = useState(() => listPaymentParts(customerSales, payment.paymentId));
+  const paidSales = customerSales.filter((sale) => parts.some((part) => part.saleId === sale.id));
   const [paidDate, setPaidDate] = useState(payment.paidDate);
   const [method, setMethod] = useState(payment.method);
 
@@ -57,7 +59,13 @@ export function PaymentSheet({ customerId, payment }: PaymentSheetProps): ReactE
       hasChanges={hasChanges}
     >
       <PaymentMethodChips value={method} onChange={setMethod} />
-      <DateField label="Data do pagamento" value={paidDate} maximumDate={today} onChange={setPaidDate} />
+      <DateField
+        label="Data do pagamento"
+        value={paidDate}
+        minimumDate={findEarliestDate(paidSales)}
+        maximumDate={today}
+        onChange={setPaidDate}
+      />
       <Button label="Salvar" onPress={savePayment} />
       <Button variant="danger" label="Remover pagamento" onPress={removePayment} />
     </Sheet>

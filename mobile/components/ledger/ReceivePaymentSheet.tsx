@@ -2,6 +2,7 @@ import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents } from '@freguesia/domain/sales/ledgerTotals';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+import { findEarliestDate } from '../../lib/ledger/earliestDate';
 import { usePaymentForm } from '../../lib/ledger/usePaymentForm';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { getCustomerName } from '../../lib/selectors/customerSelectors';
@@ -39,7 +40,13 @@ export function ReceivePaymentSheet(target: { customerId: string } | { saleId: s
           <Controller
             control={control}
             name="paidDate"
-            render={({ field }) => <PaymentDateButton value={field.value} onChange={field.onChange} />}
+            render={({ field }) => (
+              <PaymentDateButton
+                value={field.value}
+                minimumDate={findEarliestDate(receivables.map(({ sale }) => sale))}
+                onChange={field.onChange}
+              />
+            )}
           />
         }
       />

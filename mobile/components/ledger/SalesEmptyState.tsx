@@ -53,7 +53,7 @@ export function SalesEmptyState({ filter, hasSales, onClearStatus }: SalesEmptyS
       );
     case 'all':
       return (
-        <EmptyState icon="calendar" title="Mês sem vendas" message={`Nada anotado em ${monthText}.`}>
+        <EmptyState icon="calendar" title="Mês sem vendas" message={`Nenhuma venda em ${monthText}.`}>
           {newSaleButton}
         </EmptyState>
       );

@@ -54,7 +54,9 @@ export function useSaleActions(sale: Sale): SaleActions {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    navigateBack();
+    // The screen below can be the sale's order, which is deleted with it.
+    if (sale.orderId) router.dismissAll();
+    else navigateBack();
     await saveMutation(buildDeleteSaleMutation(sale, getCustomerName(customer)), {
       successMessage: sale.kind === 'sale' ? 'Venda excluída' : 'Saldo anterior excluído',
     });

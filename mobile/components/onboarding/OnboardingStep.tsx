@@ -18,7 +18,8 @@ export interface StepNavigation {
   onNext(): void;
 }
 
-interface OnboardingStepProps extends Pick<StepNavigation, 'onBack'> {
+interface OnboardingStepProps {
+  onBack?(): void;
   stepNumber: number;
   icon: IconName;
   title: string;
@@ -45,7 +46,7 @@ export function OnboardingStep({
       header={
         <NavigationBar
           title={progressText}
-          onBack={onBack}
+          onBack={onBack ?? null}
           trailing={onSkip && <Button variant="link" label="Pular" onPress={onSkip} />}
         />
       }

@@ -12,7 +12,7 @@ import { OnboardingStep, type StepNavigation } from './OnboardingStep';
 
 const formSchema = z.object({ whatsappPhone: makeFieldOptional(phoneField) });
 
-export function WhatsappStep({ onBack, onNext }: StepNavigation): ReactElement {
+export function WhatsappStep({ onNext }: Pick<StepNavigation, 'onNext'>): ReactElement {
   const { whatsappPhone } = useAccount();
   const saveMutation = useSaveMutation();
   const { control, handleSubmit } = useForm({
@@ -31,7 +31,6 @@ export function WhatsappStep({ onBack, onNext }: StepNavigation): ReactElement {
       title="Seu WhatsApp"
       description="Ele vira um botão na sua loja, para a cliente falar com você."
       submitButton={{ label: 'Continuar', onPress: savePhone }}
-      onBack={onBack}
       onSkip={onNext}
     >
       <FormTextField

@@ -19,7 +19,11 @@ const KEY_INPUT_PROPS: Record<PixKeyType, Partial<TextFieldProps>> = {
 };
 
 export function PixFields({ control }: Pick<PixForm, 'control'>): ReactElement {
-  const { value: keyType, onChange: changeKeyType } = useController({ control, name: 'key.type' }).field;
+  const { value: keyType, onChange: changeKeyType } = useController({
+    control,
+    name: 'key.type',
+    rules: { deps: 'key.text' },
+  }).field;
   return (
     <>
       <ChipGroup

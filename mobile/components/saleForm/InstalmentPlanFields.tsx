@@ -1,9 +1,10 @@
+import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatShortDate } from '@freguesia/domain/dateFormat';
-import type { Instalment } from '@freguesia/domain/documents/sale';
 import type { InstalmentPlan } from '@freguesia/domain/instalments';
 import { MAX_INSTALMENT_COUNT } from '@freguesia/domain/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PreviewInstalment } from '../../lib/saleForm/previewInstalments';
 import { colors, radii, spacing } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
 import { AppText } from '../ui/AppText';
@@ -16,11 +17,17 @@ import { Stepper } from '../ui/Stepper';
 interface InstalmentPlanFieldsProps {
   plan: InstalmentPlan;
   /** What `plan` results in. */
-  instalments: readonly Instalment[];
+  instalments: readonly PreviewInstalment[];
+  minimumDueDate?: CalendarDate;
   onChange(changes: Partial<InstalmentPlan>): void;
 }
 
-export function InstalmentPlanFields({ plan, instalments, onChange }: InstalmentPlanFieldsProps): ReactElement {
+export function InstalmentPlanFields({
+  plan,
+  instalments,
+  minimumDueDate,
+  onChange,
+}: InstalmentPlanFieldsProps): ReactElement {
   const today = useToday();
   return (
     <>
@@ -39,14 +46,15 @@ export function InstalmentPlanFields({ plan, instalments, onChange }: Instalment
         <DateField
           label="Primeiro vencimento"
           value={plan.firstDueDate}
+          minimumDate={minimumDueDate}
           onChange={(firstDueDate) => onChange({ firstDueDate })}
         />
       </FieldRow>
       {instalments.length > 0 && (
         <View role="list" aria-label="Parcelas a receber" style={styles.schedule}>
-          {instalments.map(({ instalmentNumber, dueDate, amountCents }, index) => (
+          {instalments.map(({ instalmentNumber, dueDate, amountCents, ordinal = `${instalmentNumber}ª` }) => (
             <View key={instalmentNumber} role="listitem" accessible style={styles.instalment}>
-              <AppText color="muted">{`${index + 1}ª · ${formatShortDate(dueDate, today)}`}</AppText>
+              <AppText color="muted">{`${ordinal} · ${formatShortDate(dueDate, today)}`}</AppText>
               <MoneyText amountCents={amountCents} />
             </View>
           ))}

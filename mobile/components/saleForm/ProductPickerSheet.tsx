@@ -71,6 +71,7 @@ export function ProductPickerSheet({ customerId, onAdd, onAddCustom }: ProductPi
         trailing={addedCount > 0 && <Badge tone="dark" label={String(addedCount)} />}
         action={
           <IconButton
+            isRepeatable
             icon="plus-circle"
             color="accent"
             label={`Somar ${product.name} e continuar`}

@@ -1,10 +1,11 @@
+import type { SaleMethod } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
-import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SALE_METHOD_OPTIONS } from '../../lib/ledger/methodOptions';
 import { METHOD_LABELS } from '../../lib/ledger/saleLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
+import { wasPaidOnSave } from '../../lib/saleForm/editCommands';
 import { previewInstalments } from '../../lib/saleForm/previewInstalments';
 import { calculateDraftTotalCents, getInstalmentPlan } from '../../lib/saleForm/saleDraft';
 import type { SaleForm } from '../../lib/saleForm/useSaleForm';
@@ -14,18 +15,22 @@ import { ChipGroup } from '../ui/Chip';
 import { FieldError } from '../ui/FieldFrame';
 import { IconCircle } from '../ui/IconCircle';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { DownPaymentSheet } from './DownPaymentSheet';
 import { InstalmentPlanFields } from './InstalmentPlanFields';
+import { SavedPaymentNotice } from './SavedPaymentNotice';
 
 export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
   const { draft, editedSale, errors, changeDraft } = form;
   const instalments = previewInstalments(draft, editedSale);
-  const paidCents = editedSale ? calculatePaidCents(editedSale) : 0;
   const isCredit = draft.method === 'credit';
-  const remainderText = instalments.length > 0 ? ' As parcelas abaixo são só do que falta.' : '';
+
+  function changeMethod(method: SaleMethod): void {
+    // A sale saved as paid and corrected to credit was not received.
+    const isCorrectedToCredit = method === 'credit' && !isCredit && editedSale !== null && wasPaidOnSave(editedSale);
+    changeDraft({ method, replacesPayment: draft.replacesPayment || isCorrectedToCredit });
+  }
 
   return (
     <Section title="Pagamento">
@@ -34,16 +39,10 @@ export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
         label="Forma de pagamento"
         options={SALE_METHOD_OPTIONS}
         value={draft.method}
-        onChange={(method) => changeDraft({ method })}
+        onChange={changeMethod}
       />
-      {paidCents > 0 && (
-        <Notice
-          tone="accent"
-          icon="check-circle"
-          message={`O que ela já pagou, ${formatMoney(paidCents)}, continua valendo.${remainderText}`}
-        />
-      )}
-      {!editedSale && !isCredit && (
+      {editedSale && <SavedPaymentNotice sale={editedSale} form={form} />}
+      {(!editedSale || draft.replacesPayment) && !isCredit && (
         <RowGroup>
           <SwitchRow
             title="Já recebi"
@@ -54,7 +53,12 @@ export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
         </RowGroup>
       )}
       {instalments.length > 0 && (
-        <InstalmentPlanFields plan={getInstalmentPlan(draft)} instalments={instalments} onChange={changeDraft} />
+        <InstalmentPlanFields
+          plan={getInstalmentPlan(draft)}
+          instalments={instalments}
+          minimumDueDate={draft.date}
+          onChange={changeDraft}
+        />
       )}
       {!editedSale && isCredit && <DownPaymentControl form={form} />}
       {errors.payment ? <FieldError message={errors.payment} /> : null}

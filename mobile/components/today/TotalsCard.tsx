@@ -14,18 +14,19 @@ import { Touchable } from '../ui/Touchable';
 
 /** The month's money. Each figure opens the list behind it. */
 export function TotalsCard({ totals }: { totals: MonthTotals }): ReactElement {
-  const receivedLabel = `Recebido em ${getMonthName(splitCalendarDate(useToday()).month)}`;
+  const today = useToday();
+  const receivedLabel = `Recebido em ${getMonthName(splitCalendarDate(today).month)}`;
   const stats = [
     { label: 'A receber', value: formatMoney(totals.toReceiveCents), route: routes.debtors },
     { label: 'Em atraso', value: formatMoney(totals.overdueCents), route: routes.debtors },
-    { label: 'Lucro do mês', value: formatMoney(totals.profitCents), route: routes.sales },
+    { label: 'Lucro do mês', value: formatMoney(totals.profitCents), route: routes.sales(today) },
   ];
 
   return (
     <View style={styles.card}>
       <Touchable
         aria-label={`${receivedLabel}: ${formatMoney(totals.receivedCents)}`}
-        onPress={() => router.navigate(routes.sales)}
+        onPress={() => router.navigate(routes.sales(today))}
         style={styles.received}
       >
         <AppText variant="caption" color="accentLight">

@@ -13,11 +13,12 @@ interface IconButtonProps {
   /** Draws a filled circle behind the icon. */
   tone?: Tone;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, tone, disabled }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, color, tone, ...touchableProps }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} {...touchableProps} style={styles.button}>
       {tone ? (
         <IconCircle icon={icon} tone={tone} size={sizes.touchTarget} />
       ) : (

@@ -9,7 +9,8 @@ interface NavigationBarProps {
   title?: string;
   /** Shows a close icon instead of the back arrow, for a form that slides up. */
   isModal?: boolean;
-  onBack?(): void;
+  /** Null hides the button. */
+  onBack?: (() => void) | null;
   /** Icon buttons, or a link button. */
   trailing?: ReactNode;
 }
@@ -18,7 +19,9 @@ export function NavigationBar({ title, isModal, onBack = navigateBack, trailing 
   return (
     <View style={styles.bar}>
       <View style={styles.leading}>
-        <IconButton icon={isModal ? 'x' : 'chevron-left'} label={isModal ? 'Fechar' : 'Voltar'} onPress={onBack} />
+        {onBack && (
+          <IconButton icon={isModal ? 'x' : 'chevron-left'} label={isModal ? 'Fechar' : 'Voltar'} onPress={onBack} />
+        )}
       </View>
       {title ? (
         <AppText variant="button" align="center" role="heading" numberOfLines={1}>
@@ -40,7 +43,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   // Evens out the bar's paddings, so that the title is centered.
-  leading: { marginRight: spacing.sm },
+  leading: { minWidth: sizes.touchTarget, marginRight: spacing.sm },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

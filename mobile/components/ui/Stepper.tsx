@@ -31,6 +31,7 @@ export function Stepper({
   return (
     <View style={[styles.stepper, isInField ? styles.inField : styles.pill]}>
       <Touchable
+        isRepeatable
         aria-label={`Diminuir ${label}`}
         disabled={value <= minimum}
         hitSlop={HIT_SLOP}
@@ -43,6 +44,7 @@ export function Stepper({
         {value + suffix}
       </AppText>
       <Touchable
+        isRepeatable
         aria-label={`Aumentar ${label}`}
         disabled={value >= maximum}
         hitSlop={HIT_SLOP}

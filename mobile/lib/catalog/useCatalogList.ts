@@ -1,6 +1,6 @@
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useCatalog } from '../account/dataHooks';
 import { useSyncState } from '../account/syncHooks';
 import { routes } from '../routes';
@@ -9,9 +9,10 @@ import { listVisibleProducts, NO_FILTERS, type CatalogListOptions } from './cata
 
 export interface CatalogList {
   options: CatalogListOptions;
-  /** The options that produced `products`. They lag behind `options`, so that typing never waits for the grid. */
-  appliedOptions: CatalogListOptions;
   products: readonly CatalogProduct[];
+  otherSegment: CatalogListOptions['segment'];
+  /** Zero without a search. */
+  otherSegmentMatchCount: number;
   hasLinkedNetwork: boolean;
   changeOptions(changes: Partial<CatalogListOptions>): void;
   /** Also shows all her own products, so that the new one is in the grid when she returns. */
@@ -27,12 +28,17 @@ export function useCatalogList(): CatalogList {
     segment: hasOnlyOwnProducts ? 'own' : 'network',
     query: '',
   });
-  const appliedOptions = useDeferredValue(options);
-  const products = useMemo(() => listVisibleProducts(catalog, appliedOptions), [catalog, appliedOptions]);
+  const products = useMemo(() => listVisibleProducts(catalog, options), [catalog, options]);
+  const otherSegment = options.segment === 'own' ? 'network' : 'own';
+  const otherSegmentMatchCount = useMemo(
+    () => (options.query.trim() ? listVisibleProducts(catalog, { ...options, segment: otherSegment }).length : 0),
+    [catalog, options, otherSegment],
+  );
 
   return {
     options,
-    appliedOptions,
+    otherSegment,
+    otherSegmentMatchCount,
     products,
     hasLinkedNetwork,
     changeOptions: (changes) => setOptions((current) => ({ ...current, ...changes })),

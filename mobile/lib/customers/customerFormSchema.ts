@@ -1,5 +1,5 @@
 import { isValidBirthday, type Birthday } from '@freguesia/domain/birthday';
-import { buildCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
+import { buildCalendarDate, splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { getMonthName } from '@freguesia/domain/dateFormat';
 import { customerSchema, type CustomerFields } from '@freguesia/domain/documents/customer';
 import { MAX_NOTES_LENGTH } from '@freguesia/domain/limits';
@@ -46,12 +46,19 @@ function parseOptionalNumber(text: string): number | null {
   return text.trim() === '' ? null : Number(text);
 }
 
+/** Reads two digits as the latest such year that is not in the future. */
+function parseBirthYear(text: string, today: CalendarDate): number | null {
+  if (!/^\d\d$/.test(text.trim())) return parseOptionalNumber(text);
+  const { year } = splitCalendarDate(today);
+  return year - ((year - Number(text)) % 100);
+}
+
 export function createCustomerFormSchema(today: CalendarDate): z.ZodType<CustomerDetails, CustomerFormValues> {
   const birthdayField = z.custom<BirthdayValues>().transform(({ dayText, month, yearText }, context) => {
     const birthday = {
       birthDay: parseOptionalNumber(dayText),
       birthMonth: month,
-      birthYear: parseOptionalNumber(yearText),
+      birthYear: parseBirthYear(yearText, today),
     };
     const message = findBirthdayError(birthday, today);
     if (message) context.addIssue(message);

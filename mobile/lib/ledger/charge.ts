@@ -16,6 +16,7 @@ export interface Charge {
   pixCode: string;
 }
 
+const CLOSING_TEXT = 'Já te mando o Pix Copia e Cola. Obrigada!';
 /** Leaves room for "P" and a three-digit `instalmentNumber` in the 25 characters of a txid. */
 const TXID_SALE_ID_LENGTH = 20;
 
@@ -30,9 +31,14 @@ export function buildCharge({ customer, receivables }: Debt, pixDetails: PixDeta
       ? describeReceivable(firstReceivable, today)
       : `das ${receivables.length} parcelas em aberto, que somam ${formatMoney(amountCents)}`;
   const greeting = formatGreeting(customer?.name ?? '');
+  const isNewSale = receivables.every(
+    ({ sale }) => sale.kind === 'sale' && sale.date === today && sale.totalCents === amountCents,
+  );
   return {
     amountCents,
-    message: `${greeting} Passando pra lembrar ${debtText}. Já te mando o Pix Copia e Cola. Obrigada!`,
+    message: isNewSale
+      ? `${greeting} Sua compra ficou em ${formatMoney(amountCents)}. ${CLOSING_TEXT}`
+      : `${greeting} Passando pra lembrar ${debtText}. ${CLOSING_TEXT}`,
     pixCode: buildPixCode({
       ...pixDetails,
       // Several sales can add up to more than a code carries. The payer then types the amount.

@@ -6,6 +6,7 @@ import { usePickDate } from '../overlays/datePickerContext';
 import { getCustomerName } from '../selectors/customerSelectors';
 import { useServices } from '../servicesContext';
 import { useToday } from '../useToday';
+import { findEarliestDate } from './earliestDate';
 import {
   buildMarkPaidChange,
   buildMoveDueDateChange,
@@ -43,7 +44,11 @@ export function useInstalmentActions(receivable: Receivable): InstalmentActions 
       );
     },
     async moveDueDate() {
-      const dueDate = await pickDate({ title: 'Novo vencimento', initialDate: instalment.dueDate });
+      const dueDate = await pickDate({
+        title: 'Novo vencimento',
+        initialDate: instalment.dueDate,
+        minimumDate: findEarliestDate([sale]),
+      });
       if (!dueDate || dueDate === instalment.dueDate) return;
       await saveChange(buildMoveDueDateChange(customerName, receivable, dueDate));
     },

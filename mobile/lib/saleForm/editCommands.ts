@@ -1,10 +1,32 @@
 import { DOWN_PAYMENT_INSTALMENT_NUMBER, type Payment, type Sale } from '@freguesia/domain/documents/sale';
+import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
 import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import { buildEditDraft } from './initialDrafts';
-import { calculateDraftTotalCents, getInstalmentPlan, type SaleDraft } from './saleDraft';
+import { calculateDraftTotalCents, getInitialPayment, getInstalmentPlan, type SaleDraft } from './saleDraft';
+
+/** Returns whether one payment, on the date of `sale`, covers all of it. */
+export function wasPaidOnSave({ payments: [payment], date, totalCents }: Sale): boolean {
+  return payment?.paidDate === date && payment.amountCents === totalCents;
+}
+
+export function buildEditCommands(draft: SaleDraft, sale: Sale, customerId = sale.customerId): SaleCommand[] {
+  const editCommand = buildEditCommand(draft, sale, customerId);
+  const paymentId = sale.payments[0]?.paymentId;
+  if (!draft.replacesPayment || !paymentId) return [editCommand, ...buildPaymentCorrections(draft, sale)];
+
+  const commands: SaleCommand[] = [{ name: 'removePayment', paymentId }, editCommand];
+  const payment = getInitialPayment(draft);
+  if (payment) commands.push({ name: 'recordPayment', payment: { ...payment, paymentId, paidDate: draft.date } });
+  return commands;
+}
+
+/** Returns how much of what `editedSale` has received stays after the edit. */
+export function calculateKeptPaidCents(draft: SaleDraft, editedSale: Sale | null): number {
+  return editedSale && !draft.replacesPayment ? calculatePaidCents(editedSale) : 0;
+}
 
 /** Carries only what differs from `sale`, so that it keeps another phone's changes to the other fields. */
-export function buildEditCommand(draft: SaleDraft, sale: Sale, customerId = sale.customerId): SaleCommand {
+function buildEditCommand(draft: SaleDraft, sale: Sale, customerId: string): SaleCommand {
   const { date, method, lines, discountCents } = draft;
   const savedDraft = buildEditDraft(sale);
   const areAmountsChanged = lines !== sale.lines || discountCents !== sale.discountCents;
@@ -18,7 +40,9 @@ export function buildEditCommand(draft: SaleDraft, sale: Sale, customerId = sale
     },
     plan: getInstalmentPlan(draft),
     isPlanChanged:
-      draft.instalmentCount !== savedDraft.instalmentCount || draft.firstDueDate !== savedDraft.firstDueDate,
+      draft.replacesPayment ||
+      draft.instalmentCount !== savedDraft.instalmentCount ||
+      draft.firstDueDate !== savedDraft.firstDueDate,
   };
 }
 
@@ -31,7 +55,7 @@ function findInitialPayment({ payments, date, method }: Sale): Payment | undefin
 }
 
 /** The payment taken with the sale follows a correction of the sale's date or method. */
-export function buildPaymentCorrections({ date, method }: SaleDraft, sale: Sale): SaleCommand[] {
+function buildPaymentCorrections({ date, method }: SaleDraft, sale: Sale): SaleCommand[] {
   const payment = findInitialPayment(sale);
   if (!payment) return [];
 

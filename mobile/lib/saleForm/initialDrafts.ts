@@ -63,7 +63,6 @@ export function buildEditDraft(sale: Sale): SaleDraft {
     lines: sale.lines,
     discountCents: sale.discountCents,
     method: sale.method,
-    isReceived: false,
     instalmentCount: Math.min(MAX_INSTALMENT_COUNT, Math.max(1, unpaidInstalments.length)),
     firstDueDate: unpaidInstalments[0]?.dueDate ?? null,
   };

@@ -21,6 +21,8 @@ export interface SaleDraft {
   isReceived: boolean;
   /** It applies to credit only. */
   downPayment: DraftPayment | null;
+  /** In an edit, replaces the payment taken with the sale by what `method` and `isReceived` say. */
+  replacesPayment: boolean;
   instalmentCount: number;
   /** Null until she picks one. */
   firstDueDate: CalendarDate | null;
@@ -35,6 +37,7 @@ export function createEmptyDraft(today: CalendarDate): SaleDraft {
     method: 'pix',
     isReceived: true,
     downPayment: null,
+    replacesPayment: false,
     instalmentCount: 1,
     firstDueDate: null,
   };

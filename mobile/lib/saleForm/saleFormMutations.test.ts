@@ -92,3 +92,22 @@ test('buildEditSaleMutation moves the down payment to the corrected date, whatev
 
   assert.equal(applyEdit({ ...sale, payments }, { date: '2026-12-12' }).payments[1].paidDate, '2026-12-12');
 });
+
+test('buildEditSaleMutation corrects the payment taken with the sale to the new total, on its date', () => {
+  const paidSale = createSaleFixture({ method: 'pix', payments: [createPaymentFixture()] });
+
+  const { payments } = applyEdit(paidSale, { discountCents: 2500, replacesPayment: true });
+
+  assert.deepEqual(payments, [createPaymentFixture({ amountCents: 7500 })]);
+});
+
+test('buildEditSaleMutation adds no instalment when the total of a partly paid sale changes', () => {
+  const partlyPaidSale = { ...creditSale, payments: [createPaymentFixture({ amountCents: 2000 })] };
+
+  const { instalments } = applyEdit(partlyPaidSale, { discountCents: 2000 });
+
+  assert.deepEqual(
+    instalments.map(({ amountCents }) => amountCents),
+    [4000, 2000, 2000],
+  );
+});

@@ -9,7 +9,7 @@ import { buildSaleCommandWrite } from '../ledger/saleMutations';
 import { findCustomer, findCustomerByPhone, getCustomerName } from '../selectors/customerSelectors';
 import type { Services } from '../services';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
-import { buildEditCommand, buildPaymentCorrections } from './editCommands';
+import { buildEditCommands } from './editCommands';
 import { getInitialPayment, getInstalmentPlan, type SaleDraft } from './saleDraft';
 
 export interface SaveContext extends Pick<Services, 'clock' | 'createId'> {
@@ -69,7 +69,7 @@ export function buildCreateSaleMutation(
 
 export function buildEditSaleMutation(draft: SaleDraft, sale: Sale, context: SaveContext): MutationDraft {
   const customer = resolveCustomer(draft, context);
-  const commands = [buildEditCommand(draft, sale, customer.id), ...buildPaymentCorrections(draft, sale)];
+  const commands = buildEditCommands(draft, sale, customer.id);
   return {
     description: `Correção da venda para ${customer.name}`,
     writes: [...customer.writes, ...commands.map((command) => buildSaleCommandWrite(sale.id, command))],

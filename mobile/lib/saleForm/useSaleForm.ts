@@ -1,5 +1,4 @@
 import type { Sale } from '@freguesia/domain/documents/sale';
-import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
 import { useState } from 'react';
 import { useSignedInAccount } from '../account/syncHooks';
 import { useSaveMutation } from '../account/useSaveMutation';
@@ -7,6 +6,7 @@ import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useShowToast } from '../overlays/toastContext';
 import { useServices } from '../servicesContext';
 import type { MutationDraft } from '../sync/syncState';
+import { calculateKeptPaidCents } from './editCommands';
 import type { SaleDraft } from './saleDraft';
 import type { SaveContext } from './saleFormMutations';
 import { validateDraft, type DraftErrors } from './validateDraft';
@@ -38,7 +38,7 @@ export function useSaleForm({ buildInitialDraft, editedSale, buildMutation, onSa
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasNewCustomer = draft.customer !== null && !('id' in draft.customer);
   const { allowLeaving } = useLeaveGuard(draft !== initialDraft && (draft.lines.length > 0 || hasNewCustomer));
-  const errors = validateDraft(draft, editedSale ? calculatePaidCents(editedSale) : 0);
+  const errors = validateDraft(draft, calculateKeptPaidCents(draft, editedSale));
   // A missing customer or product is an error only once she tries to save.
   const showsErrors = isSubmitted || (draft.customer !== null && draft.lines.length > 0);
 

@@ -26,7 +26,7 @@ export function validateDraft(draft: SaleDraft, paidCents: number): DraftErrors 
     errors.lines = MONEY_ERROR_MESSAGES.tooLarge;
   } else if (totalCents < paidCents) {
     const reason = describeMutationFailure({ errorCode: 'totalBelowPaid', details: { paidCents } });
-    errors.lines = `${reason} Para diminuir, desfaça antes o pagamento.`;
+    errors.lines = `${reason} Para diminuir, corrija antes o pagamento.`;
   } else if ((getInitialPayment(draft)?.amountCents ?? 0) > totalCents) {
     errors.payment = 'A entrada é maior que o total da venda.';
   }

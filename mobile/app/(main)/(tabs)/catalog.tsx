@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CatalogEmptyState } from '../../../components/catalog/CatalogEmptyState';
 import { CatalogHeader } from '../../../components/catalog/CatalogHeader';
+import { OtherSegmentButton } from '../../../components/catalog/OtherSegmentButton';
 import { ProductTile } from '../../../components/catalog/ProductTile';
 import { SelectionBar } from '../../../components/catalog/SelectionBar';
 import { ScreenLayout } from '../../../components/ui/ScreenLayout';
@@ -37,6 +38,7 @@ export default function CatalogScreen(): ReactElement {
           />
         )}
         header={<CatalogHeader list={list} selection={selection} />}
+        ListFooterComponent={list.products.length > 0 ? <OtherSegmentButton list={list} /> : null}
         emptyState={<CatalogEmptyState list={list} />}
       />
     </ScreenLayout>

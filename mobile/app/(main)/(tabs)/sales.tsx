@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { SaleRow } from '../../../components/ledger/SaleRow';
 import { SalesEmptyState } from '../../../components/ledger/SalesEmptyState';
@@ -15,9 +16,9 @@ import { useToday } from '../../../lib/useToday';
 export default function SalesScreen(): ReactElement {
   const today = useToday();
   const [status, setStatus] = useState<SaleStatusFilter>('all');
-  const [pickedMonthDate, setPickedMonthDate] = useState<CalendarDate | null>(null);
+  const { monthDate = today } = useLocalSearchParams<{ monthDate?: CalendarDate }>();
   const [query, setQuery] = useState<string | null>(null);
-  const filter = { status, monthDate: pickedMonthDate ?? today, query: query ?? '' };
+  const filter = { status, monthDate, query: query ?? '' };
   const hasSales = useSalesByCustomer().size > 0;
   const days = useSalesByDay(filter);
   const groups = useMemo(
@@ -34,7 +35,12 @@ export default function SalesScreen(): ReactElement {
         emptyState={<SalesEmptyState filter={filter} hasSales={hasSales} onClearStatus={() => setStatus('all')} />}
         header={
           <>
-            {query === null && <SalesSummary monthDate={filter.monthDate} onChangeMonth={setPickedMonthDate} />}
+            {query === null && (
+              <SalesSummary
+                monthDate={filter.monthDate}
+                onChangeMonth={(date) => router.setParams({ monthDate: date })}
+              />
+            )}
             {(hasSales || query !== null) && (
               <SalesFilterBar status={status} onChangeStatus={setStatus} query={query} onChangeQuery={setQuery} />
             )}

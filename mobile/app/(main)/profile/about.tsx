@@ -1,6 +1,7 @@
 import { PRIVACY_NOTICE_SECTIONS } from '@freguesia/domain/privacyNotice';
 import { buildPrivacyUrl } from '@freguesia/domain/storeUrls';
 import type { ReactElement } from 'react';
+import { SupportButton } from '../../../components/profile/SupportButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -24,6 +25,7 @@ export default function AboutScreen(): ReactElement {
           icon="info"
           message="Aplicativo independente, sem vínculo com as marcas de venda direta."
         />
+        <SupportButton />
         <Section title="Aviso de privacidade">
           {PRIVACY_NOTICE_SECTIONS.map(({ title, paragraphs }) => (
             <Card key={title}>
