@@ -163,7 +163,9 @@ test('un-marking an instalment removes its latest payment, not the last one reco
 });
 
 test('the payment sheet changes the date and the method of a payment', async () => {
-  const app = await renderLedger(SALE_ROUTE, { sales: [createSaleFixture({ payments: [createPaymentFixture()] })] });
+  const app = await renderLedger(SALE_ROUTE, {
+    sales: [createSaleFixture({ date: '2027-01-05', payments: [createPaymentFixture()] })],
+  });
 
   await pressControl(/Paga hoje, por Pix/);
   await pressControl('Dinheiro', 'radio');
