@@ -50,11 +50,3 @@ test('today with long names and large amounts', async ({ app }) => {
   await app.open('/', { scenario: 'overflow' });
   await app.capture('today/overflow', { height: 1350 });
 });
-
-test('today with full storage', async ({ app, page }) => {
-  await app.open('/', { scenario: 'empty' });
-  await page.evaluate(() => window.preview.setFailing('storage', true));
-  await page.getByRole('button', { name: 'Esconder os primeiros passos' }).click();
-  await page.getByRole('button', { name: 'Perfil' }).scrollIntoViewIfNeeded();
-  await app.capture('today/storage-full');
-});

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
+import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { MoneyText } from '../components/ui/MoneyText';
 import { flushUpdates, renderApp } from './support/renderApp';
@@ -117,6 +118,17 @@ describe('a double tap', () => {
 
     expect(app.confirmations).toHaveLength(1);
   });
+});
+
+test.each([
+  ['Hidratante 400 ml', 'Hidratante 400\u00a0ml'],
+  ['Comprou há 3 dias', 'Comprou há\u00a03\u00a0dias'],
+  ['Vence em 9 de jan', 'Vence em 9\u00a0de\u00a0jan'],
+  ['Batom · fiado em 3x', 'Batom\u00a0· fiado em\u00a03x'],
+])('AppText inserts non-breaking spaces in "%s"', (text, expectedText) => {
+  render(<AppText>{text}</AppText>);
+
+  expect(screen.root).toHaveProp('children', expectedText);
 });
 
 describe('MoneyText', () => {

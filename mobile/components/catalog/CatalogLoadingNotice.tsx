@@ -13,7 +13,7 @@ export function CatalogLoadingNotice(): ReactElement | null {
   const isOnline = useIsOnline();
   if (loadingNetworkIds.length === 0) return null;
 
-  const subject = `os produtos de ${formatList(loadingNetworkIds.flatMap((id) => networks.get(id)?.name ?? []))}`;
+  const subject = `os produtos ${formatList(loadingNetworkIds.flatMap((id) => networks.get(id)?.name ?? []))}`;
   if (!isOnline) return <Notice icon="download-cloud" message={`Precisa de conexão para baixar ${subject}.`} />;
   if (hasPullError) return <RetryNotice message={`Não foi possível baixar ${subject}.`} onRetry={sync.syncNow} />;
   return <Notice icon="download-cloud" message={`Baixando ${subject}…`} />;

@@ -38,7 +38,7 @@ function BuyerRow({ buyer: { customer, purchaseCount, lastDate, isDue } }: { buy
       leading={<Avatar id={customer.id} name={customer.name} />}
       title={customer.name}
       subtitle={purchaseCount === 1 ? `Comprou ${dateText}` : `${purchaseCount} compras · a última ${dateText}`}
-      trailing={isDue ? <Badge label="Repor" tone="warning" /> : undefined}
+      trailing={isDue ? <Badge label="Hora de repor" tone="warning" /> : undefined}
       onPress={openCustomer}
     />
   );

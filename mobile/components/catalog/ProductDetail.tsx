@@ -7,10 +7,9 @@ import { useUnsentPhoto } from '../../lib/catalog/photoHooks';
 import { describeProductOrigin, listProductFigures } from '../../lib/catalog/productLabels';
 import { useShareProduct } from '../../lib/catalog/useShareProduct';
 import { routes } from '../../lib/routes';
-import { spacing } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
+import { ButtonRow } from '../ui/ButtonRow';
 import { NavigationBar } from '../ui/NavigationBar';
 import { ScreenLayout, ScrollContent } from '../ui/ScreenLayout';
 import { ScreenTitle } from '../ui/ScreenTitle';
@@ -31,9 +30,10 @@ export function ProductDetail({ product }: { product: CatalogProduct }): ReactEl
   const barActions = (
     <>
       {product.networkId === null && (
-        <IconButton
-          icon="edit-2"
-          label="Editar produto"
+        <Button
+          variant="link"
+          label="Editar"
+          accessibilityLabel="Editar produto"
           onPress={() => router.navigate(routes.editProduct(productRef))}
         />
       )}
@@ -41,20 +41,14 @@ export function ProductDetail({ product }: { product: CatalogProduct }): ReactEl
     </>
   );
   const footer = (
-    <View style={styles.buttons}>
-      <Button
-        icon="message-circle"
-        label="Enviar no WhatsApp"
-        onPress={() => shareProduct(product)}
-        style={styles.shareButton}
-      />
+    <ButtonRow>
+      <Button icon="message-circle" label="Enviar no WhatsApp" onPress={() => shareProduct(product)} />
       <Button
         variant="secondary"
         label="Vender"
         onPress={() => router.navigate(routes.newSale({ productRefs: [productRef] }))}
-        style={styles.sellButton}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -82,8 +76,4 @@ export function ProductDetail({ product }: { product: CatalogProduct }): ReactEl
 const styles = StyleSheet.create({
   heading: { gap: 2 },
   originLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // The reduced paddings keep both buttons on one line at 320 points.
-  shareButton: { flexGrow: 4, paddingHorizontal: spacing.sm },
-  sellButton: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

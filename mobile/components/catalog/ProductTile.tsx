@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnsentPhoto } from '../../lib/catalog/photoHooks';
 import { getBrandLabel } from '../../lib/catalog/productLabels';
-import { colors, radii, spacing } from '../../lib/theme';
+import { colors, radii, spacing, textVariants } from '../../lib/theme';
+import { useTextScale } from '../../lib/useTextScale';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -21,10 +22,18 @@ interface ProductTileProps {
   onPress(): void;
 }
 
+/**
+ * Fits a two-line name, so that all tiles have one height. With unequal tiles, FlashList can keep a row's
+ * previous height after a filter, and the next row then covers the price.
+ */
+const TEXTS_HEIGHT =
+  textVariants.overline.lineHeight + 2 * textVariants.bodyMedium.lineHeight + textVariants.button.lineHeight;
+
 /** Customers see the grid, so a tile shows no cost or profit. */
 export function ProductTile({ product, isLeftColumn, isSelected, onPress }: ProductTileProps): ReactElement {
   const { productRef, name, priceCents, inStore } = product;
   const unsentPhoto = useUnsentPhoto(productRef);
+  const textScale = useTextScale();
   const brandLabel = getBrandLabel(product.brand);
   const isSelectable = isSelected !== undefined;
 
@@ -49,22 +58,24 @@ export function ProductTile({ product, isLeftColumn, isSelected, onPress }: Prod
           </View>
         )}
       </View>
-      <AppText variant="overline" color="muted" numberOfLines={1}>
-        {brandLabel}
-      </AppText>
-      <AppText variant="bodyMedium" numberOfLines={2}>
-        {name}
-      </AppText>
-      <View style={styles.priceLine}>
-        <MoneyText amountCents={priceCents} variant="button" />
-        <ProductSyncMark productRef={productRef} />
+      <View style={{ minHeight: TEXTS_HEIGHT * textScale }}>
+        <AppText variant="overline" color="muted" numberOfLines={1}>
+          {brandLabel}
+        </AppText>
+        <AppText variant="bodyMedium" numberOfLines={2}>
+          {name}
+        </AppText>
+        <View style={styles.priceLine}>
+          <MoneyText amountCents={priceCents} variant="button" />
+          <ProductSyncMark productRef={productRef} />
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 1, paddingBottom: spacing.lg },
+  tile: { paddingBottom: spacing.lg },
   leftColumn: { marginRight: spacing.md / 2 },
   rightColumn: { marginLeft: spacing.md / 2 },
   photo: { marginBottom: spacing.sm },

@@ -33,7 +33,7 @@ export function RepurchaseDaysSheet({ product }: { product: CatalogProduct }): R
   return (
     <Sheet
       title="Quanto tempo dura?"
-      subtitle="Perto de acabar, a cliente aparece em Hora de repor."
+      subtitle="Quando o produto estiver acabando, a cliente aparece em Hora de repor."
       hasChanges={formState.isDirty}
     >
       <FormTextField

@@ -18,7 +18,7 @@ export function ProfitText({ lines, discountCents }: Pick<SaleFields, 'lines' | 
 
   const profitCents = calculateProfitCents({ lines, discountCents });
   const isLoss = profitCents < 0;
-  const exclusionText = uncostedCount > 0 ? ` · falta o custo de ${formatCount(uncostedCount, 'item', 'itens')}` : '';
+  const exclusionText = uncostedCount > 0 ? `\nFalta o custo de ${formatCount(uncostedCount, 'item', 'itens')}` : '';
   return (
     <AppText variant="label" color={isLoss ? 'danger' : 'accent'}>
       {`${isLoss ? 'Prejuízo' : 'Seu lucro'}: ${formatMoney(Math.abs(profitCents))}${exclusionText}`}

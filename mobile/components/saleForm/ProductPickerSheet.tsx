@@ -92,7 +92,7 @@ export function ProductPickerSheet({ customerId, onAdd, onAddCustom }: ProductPi
           <ListRow
             title={query ? `Anotar “${query}”` : 'Outro produto'}
             titleColor="accent"
-            subtitle="Que não está no catálogo"
+            subtitle="Fora do catálogo"
             leading={<IconCircle icon="edit-3" tone="accent" size={44} isSquare />}
             onPress={addCustomLine}
           />

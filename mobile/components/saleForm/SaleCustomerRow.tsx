@@ -8,6 +8,7 @@ import { useToday } from '../../lib/useToday';
 import { Avatar } from '../ui/Avatar';
 import { IconCircle } from '../ui/IconCircle';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { useIsCompactLayout } from '../ui/useIsCompactLayout';
 import { SaleDateButton } from './SaleDateButton';
 
 export function SaleCustomerRow({ form, onPress }: { form: SaleForm; onPress(): void }): ReactElement {
@@ -43,6 +44,7 @@ function SavedCustomerRow({
 }: Pick<ListRowProps, 'onPress' | 'action'> & { customerId: string }): ReactElement {
   const name = getCustomerName(useCustomer(customerId));
   const { toReceiveCents, overdueCents } = selectCustomerBalance(useCustomerSales(customerId), useToday());
+  const isCompact = useIsCompactLayout();
   const balanceText = toReceiveCents > 0 ? `${formatMoney(toReceiveCents)} em aberto` : 'Nada em aberto';
   return (
     <ListRow
@@ -50,7 +52,7 @@ function SavedCustomerRow({
       title={name}
       subtitle={overdueCents > 0 ? `${formatMoney(overdueCents)} em atraso` : balanceText}
       subtitleColor={overdueCents > 0 ? 'danger' : 'muted'}
-      leading={<Avatar id={customerId} name={name} />}
+      leading={!isCompact && <Avatar id={customerId} name={name} />}
     />
   );
 }

@@ -22,7 +22,7 @@ export default function OrdersScreen(): ReactElement {
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => <OrderCard order={item} />}
         ItemSeparatorComponent={CardSeparator}
-        emptyState={<OrdersEmptyState status={status} />}
+        emptyState={<OrdersEmptyState status={status} onShowNewOrders={() => setStatus('new')} />}
         header={
           <>
             <ScreenTitle

@@ -19,5 +19,5 @@ export default function NewSaleScreen(): ReactElement {
 
   if (orderId && order?.status !== 'new')
     return <NotFoundScreen title="Pedido já respondido" message="Esse pedido já virou venda ou foi recusado." />;
-  return <SaleFormScreen title={order ? `Venda do pedido nº ${order.confirmationNumber}` : 'Nova venda'} form={form} />;
+  return <SaleFormScreen title={order ? `Venda do pedido ${order.confirmationNumber}` : 'Nova venda'} form={form} />;
 }
