@@ -15,7 +15,7 @@ export const PRIVACY_NOTICE_SECTIONS: readonly PrivacyNoticeSection[] = [
   {
     title: 'O que guardamos de quem revende',
     paragraphs: [
-      'Seu e-mail, seu nome, o endereço da sua loja e, se você informar, seu WhatsApp, sua cidade e sua chave Pix.',
+      'Seu e-mail, seu nome, o link da sua loja e, se você informar, seu WhatsApp, sua cidade e sua chave Pix.',
       'O que você anota: clientes (nome, telefone, aniversário e observações), produtos, fotos, vendas, parcelas e pagamentos. Usamos esses dados só para o aplicativo funcionar para você. Outras contas não têm acesso a eles.',
       'Da agenda e da galeria do celular, só guardamos os contatos e as fotos que você escolher.',
     ],
@@ -58,7 +58,7 @@ export const PRIVACY_NOTICE_SECTIONS: readonly PrivacyNoticeSection[] = [
     title: 'Como excluir sua conta',
     paragraphs: [
       'No aplicativo, abra o Perfil, toque em “Excluir conta” e confirme. Se você não tem mais o aplicativo, instale de novo em qualquer celular e entre com o mesmo e-mail.',
-      'A exclusão apaga para sempre seu cadastro, suas clientes, vendas, pedidos, produtos e fotos, e tira sua loja do ar. Guardamos só o endereço da loja, para que ninguém se passe por você com um link antigo.',
+      'A exclusão apaga para sempre seu cadastro, suas clientes, vendas, pedidos, produtos e fotos, e tira sua loja do ar. Guardamos só o link da loja, para que ninguém se passe por você com um link antigo.',
     ],
   },
 ];

@@ -6,6 +6,16 @@
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
+/* Focusing a field while its sheet slides in would make a browser scroll the sheet's clipping container. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* On a desktop, the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {

@@ -16,6 +16,21 @@ test('suspended account', async ({ app, page }) => {
   await app.capture('shell/suspended');
 });
 
+test('data warnings', async ({ app, page }) => {
+  await app.open('/');
+  await page.evaluate(() => {
+    const { server, accountId } = window.preview;
+    server.writeDocument(accountId, 'customers', 'invalid', { name: '' });
+  });
+  await app.capture('shell/unreadable-record');
+  await page.evaluate(() => {
+    const { server, accountId, setFailing } = window.preview;
+    setFailing('storage', true);
+    server.writeDocument(accountId, 'customers', 'aline-ferraz', { notes: 'Mudou de endereço.' });
+  });
+  await app.capture('shell/storage-full');
+});
+
 test('unknown route', async ({ app }) => {
   await app.open('/unknown');
   await app.capture('shell/not-found');

@@ -14,13 +14,6 @@ interface ScreenshotApp {
   capture(name: string, options?: { height?: number }): Promise<void>;
 }
 
-/** Focusing a field while its sheet slides in makes a browser scroll the sheet's clipping container. */
-function resetClippedScrollOffsets(page: Page): Promise<void> {
-  return page
-    .locator('[style*="overflow: hidden"]')
-    .evaluateAll((containers) => containers.forEach((container) => (container.scrollTop = 0)));
-}
-
 async function createScreenshotApp(page: Page): Promise<ScreenshotApp> {
   const devToolsSession = await page.context().newCDPSession(page);
 
@@ -44,7 +37,6 @@ async function createScreenshotApp(page: Page): Promise<ScreenshotApp> {
         const sizeName = `${screen.viewport.width}x${screen.viewport.height}`;
         await emulateScreen(screen, height);
         await waitForStablePage(page);
-        await resetClippedScrollOffsets(page);
         await page.screenshot({
           path: resolveFromRoot('screenshots', sizeName, `${name}.png`),
           style: HIDE_PREVIEW_NOTICE_CSS,
