@@ -3,7 +3,7 @@ import { CodedError } from '@freguesia/domain/codedError';
 import { buildNewAccount } from '@freguesia/domain/documents/account';
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
-import { getFirstName } from '@freguesia/domain/text';
+import { formatGreeting, getFirstName } from '@freguesia/domain/text';
 import type { Clock } from '@freguesia/mobile/lib/services';
 import type { MemoryServer } from './memoryServer';
 
@@ -32,7 +32,7 @@ export function createStandInHandlers(server: MemoryServer, accountId: string, c
       throw new CodedError('customerMissing', `customer ${request.customerId} does not exist`);
     }
     if (request.kind === 'message') {
-      const text = `Oi, ${getFirstName(customer.name)}! Tudo bem? Chegaram novidades que combinam com a sua última compra. Quer que eu separe para você?`;
+      const text = `${formatGreeting(getFirstName(customer.name))} Tudo bem? Chegaram novidades que combinam com a sua última compra. Quer que eu separe para você?`;
       return { kind: 'message', text };
     }
     const storeItem = server.listDocuments(accountId, 'storeItems').find((item) => item.inStore);

@@ -259,3 +259,9 @@ test('the receipt sheet shares the receipt', async () => {
 
   expect(app.sharedTexts).toEqual([expect.stringMatching(/Falta pagar: R\$\s100,00/)]);
 });
+
+test('a link with an invalid monthDate shows the current month', async () => {
+  await renderLedger('/sales?monthDate=janeiro');
+
+  expect(screen.getByRole('button', { name: 'Mês: Janeiro' })).toBeOnTheScreen();
+});

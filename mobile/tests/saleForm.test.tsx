@@ -1,5 +1,7 @@
+import { createPaymentFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
+import { renderAccount } from './support/singleCustomerAccount';
 import { fillField, pressControl } from './support/userActions';
 
 const ORDER_ID = 'order-renata-farias';
@@ -151,4 +153,15 @@ test('correcting a paid sale to credit removes its payment and makes it due in a
   expect(listSales(app)).toMatchObject([
     { payments: [], instalments: [{ amountCents: 10_000, dueDate: '2027-02-12' }] },
   ]);
+});
+
+test('returning to "Fiado" in the edit of a credit sale keeps its payment', async () => {
+  const payments = [createPaymentFixture()];
+  const app = await renderAccount({ sales: [createSaleFixture({ payments })] }, { route: '/sales/sale-1/edit' });
+  await pressControl('Pix', 'radio');
+  await pressControl('Fiado', 'radio');
+
+  await pressControl('Salvar venda');
+
+  expect(listSales(app)).toMatchObject([{ payments }]);
 });

@@ -28,7 +28,8 @@ export function SalePaymentSection({ form }: { form: SaleForm }): ReactElement {
 
   function changeMethod(method: SaleMethod): void {
     // A sale saved as paid and corrected to credit was not received.
-    const isCorrectedToCredit = method === 'credit' && !isCredit && editedSale !== null && wasPaidOnSave(editedSale);
+    const isCorrectedToCredit =
+      method === 'credit' && editedSale !== null && editedSale.method !== 'credit' && wasPaidOnSave(editedSale);
     changeDraft({ method, replacesPayment: draft.replacesPayment || isCorrectedToCredit });
   }
 

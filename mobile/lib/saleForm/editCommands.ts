@@ -10,14 +10,21 @@ export function wasPaidOnSave({ payments: [payment], date, totalCents }: Sale): 
 }
 
 export function buildEditCommands(draft: SaleDraft, sale: Sale, customerId = sale.customerId): SaleCommand[] {
-  const editCommand = buildEditCommand(draft, sale, customerId);
   const paymentId = sale.payments[0]?.paymentId;
-  if (!draft.replacesPayment || !paymentId) return [editCommand, ...buildPaymentCorrections(draft, sale)];
+  if (!draft.replacesPayment || !paymentId) {
+    return [buildEditCommand(draft, sale, customerId), ...buildPaymentCorrections(draft, sale)];
+  }
 
-  const commands: SaleCommand[] = [{ name: 'removePayment', paymentId }, editCommand];
+  const removeCommand: SaleCommand = { name: 'removePayment', paymentId };
   const payment = getInitialPayment(draft);
-  if (payment) commands.push({ name: 'recordPayment', payment: { ...payment, paymentId, paidDate: draft.date } });
-  return commands;
+  if (!payment) return [removeCommand, buildEditCommand(draft, sale, customerId)];
+
+  // A received sale has one instalment, on its date, although `draft` keeps the plan that the form hides.
+  return [
+    removeCommand,
+    buildEditCommand({ ...draft, instalmentCount: 1, firstDueDate: draft.date }, sale, customerId),
+    { name: 'recordPayment', payment: { ...payment, paymentId, paidDate: draft.date } },
+  ];
 }
 
 /** Returns how much of what `editedSale` has received stays after the edit. */

@@ -111,3 +111,15 @@ test('buildEditSaleMutation adds no instalment when the total of a partly paid s
     [4000, 2000, 2000],
   );
 });
+
+test('buildEditSaleMutation keeps one instalment for a received sale, whatever plan she had tried', () => {
+  const paidSale = createSaleFixture({ method: 'pix', payments: [createPaymentFixture()] });
+
+  const { instalments } = applyEdit(paidSale, {
+    replacesPayment: true,
+    instalmentCount: 3,
+    firstDueDate: '2027-02-10',
+  });
+
+  assert.deepEqual(instalments, [{ instalmentNumber: 1, amountCents: 10_000, dueDate: paidSale.date }]);
+});

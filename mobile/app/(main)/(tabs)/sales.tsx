@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { calendarDateSchema } from '@freguesia/domain/documents/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { SaleRow } from '../../../components/ledger/SaleRow';
@@ -16,7 +16,7 @@ import { useToday } from '../../../lib/useToday';
 export default function SalesScreen(): ReactElement {
   const today = useToday();
   const [status, setStatus] = useState<SaleStatusFilter>('all');
-  const { monthDate = today } = useLocalSearchParams<{ monthDate?: CalendarDate }>();
+  const monthDate = calendarDateSchema.safeParse(useLocalSearchParams().monthDate).data ?? today;
   const [query, setQuery] = useState<string | null>(null);
   const filter = { status, monthDate, query: query ?? '' };
   const hasSales = useSalesByCustomer().size > 0;
