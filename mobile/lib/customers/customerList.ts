@@ -7,7 +7,12 @@ import { compareText } from '@freguesia/domain/text';
 import { selectDueCustomerIds } from '../repurchase/repurchaseSelectors';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectCustomerBalance, selectSalesByCustomer, type CustomerBalance } from '../selectors/saleSelectors';
+import {
+  NO_SALES,
+  selectCustomerBalance,
+  selectSalesByCustomer,
+  type CustomerBalance,
+} from '../selectors/saleSelectors';
 import { filterByQuery, selectCustomerIndex, type IndexedCustomer, type SearchKeys } from './customerSearch';
 import { selectCustomerTotals } from './customerTotals';
 
@@ -36,7 +41,6 @@ export interface ListGroup<Item> {
 }
 
 export const INACTIVE_DAY_COUNT = 90;
-const NO_SALES: readonly Sale[] = [];
 
 const buildEntry = memoizeSelector(
   (

@@ -1,11 +1,8 @@
-import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer, CustomerFields } from '@freguesia/domain/documents/customer';
 import { formatPhone, parsePhone } from '@freguesia/domain/phone';
 import { compareText, matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
-import { selectCustomers } from '../selectors/customerSelectors';
+import { selectCustomers, type CustomerCollection } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-
-type CustomerCollection = Pick<Collections, 'customers'>;
 
 /** Precomputed, so that a keystroke normalizes only the query. */
 export interface SearchKeys {

@@ -1,9 +1,6 @@
-import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
-import { selectCustomers } from '../selectors/customerSelectors';
+import { selectCustomers, type CustomerCollection } from '../selectors/customerSelectors';
 import { buildSearchKeys, selectCustomerIndex } from './customerSearch';
-
-type CustomerCollection = Pick<Collections, 'customers'>;
 
 export function findOtherPhoneOwner(
   collections: CustomerCollection,

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
-import type { Collections } from '@freguesia/domain/documents/collections';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents } from '@freguesia/domain/sales/ledgerTotals';
 import { getInstalmentStatus } from '@freguesia/domain/sales/saleBalance';
@@ -9,6 +8,7 @@ import {
   selectCustomerBalance,
   selectSalesByCustomer,
   type CustomerBalance,
+  type SaleCollections,
   type SalesByCustomer,
 } from '../selectors/saleSelectors';
 import { describeDueDate } from './saleLabels';
@@ -24,7 +24,7 @@ export interface Debtors {
   onTime: Debtor[];
 }
 
-export interface MonthlyDue {
+interface MonthlyDue {
   /** The first date of the month. */
   monthDate: CalendarDate;
   amountCents: number;
@@ -43,7 +43,7 @@ const listDebtors = memoizeSelector((salesByCustomer: SalesByCustomer, today: Ca
   };
 });
 
-export function selectDebtors(collections: Pick<Collections, 'sales' | 'customers'>, today: CalendarDate): Debtors {
+export function selectDebtors(collections: SaleCollections, today: CalendarDate): Debtors {
   return listDebtors(selectSalesByCustomer(collections), today);
 }
 

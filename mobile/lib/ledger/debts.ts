@@ -1,10 +1,9 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { listReceivables, type Receivable } from '@freguesia/domain/sales/ledgerTotals';
-import type { Collections } from '@freguesia/domain/documents/collections';
 import { findCustomer } from '../selectors/customerSelectors';
 import { findLiveDocument } from '../selectors/liveDocuments';
-import { selectCustomerSales } from '../selectors/saleSelectors';
+import { selectCustomerSales, type SaleCollections } from '../selectors/saleSelectors';
 
 /** All of a customer's sales, one sale, or one instalment. */
 export type DebtTarget = { customerId: string } | { saleId: string; instalmentNumber?: number };
@@ -16,7 +15,7 @@ export interface Debt {
   receivables: readonly Receivable[];
 }
 
-export function selectDebt(collections: Pick<Collections, 'sales' | 'customers'>, target: DebtTarget): Debt {
+export function selectDebt(collections: SaleCollections, target: DebtTarget): Debt {
   if ('customerId' in target) {
     return {
       customer: findCustomer(collections, target.customerId),

@@ -1,6 +1,5 @@
 import { groupBy } from '@freguesia/domain/arrays';
-import { getMonthPeriod, isInPeriod, type CalendarDate } from '@freguesia/domain/calendarDate';
-import type { Collections } from '@freguesia/domain/documents/collections';
+import { getMonthPeriod, getMonthStartDate, isInPeriod, type CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { ALL_TIME } from '@freguesia/domain/sales/ledgerTotals';
@@ -8,7 +7,7 @@ import { getSaleStatus } from '@freguesia/domain/sales/saleBalance';
 import { compareText, matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
 import { findCustomer, getCustomerName } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer, type SalesByCustomer } from '../selectors/saleSelectors';
+import { selectSalesByCustomer, type SaleCollections, type SalesByCustomer } from '../selectors/saleSelectors';
 
 export type SaleStatusFilter = 'all' | 'open' | 'paid';
 
@@ -46,10 +45,7 @@ export function coversEveryMonth({ status, query }: SalesFilter): boolean {
 }
 
 /** Returns the sales and opening balances that match the filter, newest day first. */
-export function listSalesByDay(
-  collections: Pick<Collections, 'sales' | 'customers'>,
-  filter: SalesFilter,
-): SalesOfDay[] {
+export function listSalesByDay(collections: SaleCollections, filter: SalesFilter): SalesOfDay[] {
   const { status, monthDate, query } = filter;
   const terms = splitSearchTerms(query);
   const { startDate, endDate } = coversEveryMonth(filter) ? ALL_TIME : getMonthPeriod(monthDate);
@@ -76,6 +72,6 @@ export function listActiveMonths(salesByCustomer: SalesByCustomer, today: Calend
       for (const payment of sale.payments) dates.add(payment.paidDate);
     }
   }
-  const monthDates = new Set(Array.from(dates, (date) => `${date.slice(0, 7)}-01`));
+  const monthDates = new Set(Array.from(dates, getMonthStartDate));
   return Array.from(monthDates).sort().reverse();
 }

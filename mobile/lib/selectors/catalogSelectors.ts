@@ -7,7 +7,7 @@ import { memoizeSelector } from './memoizeSelector';
 /** Every product that she can sell now, by `productRef`. */
 export type Catalog = ReadonlyMap<string, CatalogProduct>;
 
-export interface LinkedNetwork {
+interface LinkedNetwork {
   id: string;
   name: string;
   discountPct: number;

@@ -4,7 +4,7 @@ import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import { findLiveDocument, listLiveDocuments } from './liveDocuments';
 import { memoizeSelector } from './memoizeSelector';
 
-type CustomerCollection = Pick<Collections, 'customers'>;
+export type CustomerCollection = Pick<Collections, 'customers'>;
 
 const DELETED_CUSTOMER_NAME = 'Cliente removida';
 

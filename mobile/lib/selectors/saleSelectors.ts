@@ -15,7 +15,7 @@ import { resolveCustomerId } from './customerSelectors';
 import { listLiveDocuments } from './liveDocuments';
 import { haveIdenticalItems, memoizeSelector } from './memoizeSelector';
 
-type SaleCollections = Pick<Collections, 'sales' | 'customers'>;
+export type SaleCollections = Pick<Collections, 'sales' | 'customers'>;
 export type SalesByCustomer = ReadonlyMap<string, readonly Sale[]>;
 
 export interface CustomerBalance {
@@ -27,7 +27,7 @@ export interface CustomerBalance {
 
 export type MonthTotals = PeriodTotals & Omit<CustomerBalance, 'receivables'>;
 
-const NO_SALES: readonly Sale[] = [];
+export const NO_SALES: readonly Sale[] = [];
 
 export function compareSalesNewestFirst(left: Sale, right: Sale): number {
   return compareText(right.date, left.date) || right.createdAt - left.createdAt;

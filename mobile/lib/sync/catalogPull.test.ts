@@ -19,10 +19,15 @@ const CATALOGS = {
   networkLinks: [createNetworkLinkFixture(), createNetworkLinkFixture({ id: 'brisa', enabled: false })],
 };
 
-test('every network is listed, and only those with an enabled link have products', async (context) => {
+test('every network is pulled', async (context) => {
   const { collections } = (await createSyncHarness(context, CATALOGS).startSync()).store.getState();
 
   assert.deepEqual([...collections.networks.keys()], ['aurora', 'brisa']);
+});
+
+test('only the products of a network with an enabled link are pulled', async (context) => {
+  const { collections } = (await createSyncHarness(context, CATALOGS).startSync()).store.getState();
+
   assert.deepEqual([...collections.networkProducts.keys()], ['aurora_1', 'aurora_2']);
 });
 

@@ -7,7 +7,7 @@ import type { SyncContext } from './syncContext';
 const PAGED_COLLECTIONS = COLLECTION_NAMES.filter((name) => name !== 'account' && name !== 'networkProducts');
 
 /** Pulls every collection but the networks' products: a paged first load, then a listener. */
-export interface CollectionPull {
+interface CollectionPull {
   tasks: RetryingTask[];
   start(): void;
   /** Returns whether the cache holds every collection in full, as of some server time. */

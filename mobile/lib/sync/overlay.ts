@@ -15,7 +15,7 @@ interface WriteResult {
 }
 
 /** The documents that screens show: the cache with the queued mutations applied over it. */
-export interface Overlay {
+interface Overlay {
   /** Records that the cache entry may have changed since the last `buildCollections`. */
   invalidateDocument(collection: CollectionName, id: string): void;
   /** Unchanged documents and maps, and the result itself, keep their identity from the previous call. */

@@ -1,20 +1,15 @@
 import type { Account } from '@freguesia/domain/documents/account';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import { routes } from '../routes';
-import type { Catalog } from '../selectors/catalogSelectors';
+import { countStoreProducts, type Catalog } from '../selectors/catalogSelectors';
 import { selectCustomers } from '../selectors/customerSelectors';
-import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectSalesByCustomer } from '../selectors/saleSelectors';
 
-export interface SetupStep {
+interface SetupStep {
   title: string;
   route: string;
   isDone: boolean;
 }
-
-const hasStoreProduct = memoizeSelector((catalog: Catalog) =>
-  Array.from(catalog.values()).some((product) => product.inStore),
-);
 
 /** Returns no steps once all are done or the checklist is dismissed. */
 export function listSetupSteps(account: Account, collections: Collections, catalog: Catalog): SetupStep[] {
@@ -27,7 +22,7 @@ export function listSetupSteps(account: Account, collections: Collections, catal
     { title: 'Cadastrar sua chave Pix', route: routes.pixDetails, isDone: account.pixKey !== null },
     { title: 'Trazer clientes da agenda', route: routes.contactImport, isDone: hasCustomer },
     { title: 'Anotar a primeira venda', route: routes.newSale(), isDone: hasSale },
-    { title: 'Colocar produtos na loja', route: routes.catalog, isDone: hasStoreProduct(catalog) },
+    { title: 'Colocar produtos na loja', route: routes.catalog, isDone: countStoreProducts(catalog) > 0 },
   ];
   return steps.every((step) => step.isDone) ? [] : steps;
 }

@@ -43,7 +43,7 @@ const listBirthdays = memoizeSelector((customers: readonly Customer[], today: Ca
     .map((customer) => ({ customer, age: calculateAgeInYear(customer, year) }));
 });
 
-function listDueReceivables(salesByCustomer: SalesByCustomer, today: CalendarDate): Receivable[] {
+function listReceivablesDueByToday(salesByCustomer: SalesByCustomer, today: CalendarDate): Receivable[] {
   const receivables: Receivable[] = [];
   for (const customerSales of salesByCustomer.values()) {
     for (const receivable of selectCustomerBalance(customerSales, today).receivables) {
@@ -64,7 +64,7 @@ export const selectTodayData = memoizeSelector(
       totals: calculateMonthTotals(salesByCustomer, today, today),
       newOrders: selectOrders(collections, 'new'),
       birthdays: listBirthdays(selectCustomers(collections), today),
-      dueReceivables: listDueReceivables(salesByCustomer, today),
+      dueReceivables: listReceivablesDueByToday(salesByCustomer, today),
       repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
       hasReminders: selectRepurchaseStates(collections, catalog, today).some(
         (state) => state.purchasesByStatus.size > 0,
