@@ -16,6 +16,12 @@
   overflow: clip !important;
 }
 
+/* A phone keeps a hidden screen's layout. Without it, FlashList measures rows of no height and renders them all. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* On a desktop, the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {

@@ -17,8 +17,8 @@
   --avatar: #245468;
   --avatar-soft: #dceaf0;
   --shadow: 0 4px 14px #3d111629;
-  --sans: 'Hanken Grotesk', -apple-system, Roboto, Arial, sans-serif;
-  --serif: Newsreader, Georgia, 'Times New Roman', serif;
+  --sans: 'Hanken Grotesk', sans-serif;
+  --serif: Newsreader, serif;
   --pill: 999px;
   --gutter: 16px;
 
@@ -158,9 +158,12 @@ button:active,
 }
 
 /* An image renders its pseudo-elements only when it fails to load. */
-.photo:empty,
 .photo img::after {
   content: '';
+  background: var(--inset);
+}
+
+.photo:empty {
   background: var(--inset) url('../assets/missing-photo.svg') center / clamp(22px, 22%, 56px) no-repeat;
 }
 

@@ -119,10 +119,6 @@
   white-space: nowrap;
 }
 
-.tile-name {
-  text-wrap: balance;
-}
-
 .offer-badge {
   position: absolute;
   top: 8px;

@@ -43,7 +43,10 @@ export function ListSheet<Item>({
         {searchField}
       </View>
       <View style={[styles.list, !footer && { marginBottom: insets.bottom }]}>
-        <GroupedList {...listProps} renderScrollComponent={renderScrollComponent} />
+        {/* The sheet has no height on its first layout. In normal flow the list could grow and render every row. */}
+        <View style={StyleSheet.absoluteFill}>
+          <GroupedList {...listProps} renderScrollComponent={renderScrollComponent} />
+        </View>
       </View>
       {footer ? <FooterBar bottomInset={insets.bottom}>{footer}</FooterBar> : null}
     </SheetFrame>
