@@ -14,7 +14,7 @@ import {
 export const DOWN_PAYMENT_INSTALMENT_NUMBER = 0;
 
 export const paymentMethodSchema = z.enum(['cash', 'pix', 'card']);
-export const saleMethodSchema = z.enum([...paymentMethodSchema.options, 'credit']);
+const saleMethodSchema = z.enum([...paymentMethodSchema.options, 'credit']);
 
 const saleLineSchema = z.object({
   /** Null for a line that is in no catalog. */

@@ -17,7 +17,7 @@ const LABEL_CHARACTER_WIDTH = 6.6;
 const VALUE_CHARACTER_WIDTH = 8.8;
 
 /** Returns whether `stats` fit side by side in a card, at this screen width and text size. */
-export function useStatsFitInRow(stats: readonly Stat[]): boolean {
+function useStatsFitInRow(stats: readonly Stat[]): boolean {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const textWidth = sumBy(stats, ({ label, value }) =>
