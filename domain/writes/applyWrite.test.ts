@@ -15,6 +15,7 @@ const SALE_TARGET = { collection: 'sales', documentId: 'sale-1' };
 const CREATE_CUSTOMER = { ...CUSTOMER_TARGET, type: 'create', fields: CUSTOMER };
 const RENAME_CUSTOMER = { ...CUSTOMER_TARGET, type: 'merge', fields: { name: 'Bia' } };
 const DELETE_CUSTOMER = { ...CUSTOMER_TARGET, type: 'delete' };
+const MERGE_CUSTOMER = { ...DELETE_CUSTOMER, mergedIntoCustomerId: 'customer-2' };
 const CONVERT_ORDER = { type: 'resolveOrder', collection: 'orders', documentId: 'order-1', status: 'converted' };
 
 test('applyWrite creates a missing document', () => {
@@ -67,7 +68,7 @@ test('applyWrite replaces a deleted document by a tombstone without its data', (
 });
 
 test('applyWrite records the surviving customer in the tombstone of a merged one', () => {
-  assert.deepEqual(applyWrite(CUSTOMER, { ...DELETE_CUSTOMER, mergedIntoCustomerId: 'customer-2' }), {
+  assert.deepEqual(applyWrite(CUSTOMER, MERGE_CUSTOMER), {
     deleted: true,
     mergedIntoCustomerId: 'customer-2',
   });
@@ -77,6 +78,22 @@ test('applyWrite keeps a tombstone that is deleted again', () => {
   const tombstone = { deleted: true, mergedIntoCustomerId: 'customer-2' };
 
   assert.deepEqual(applyWrite(tombstone, DELETE_CUSTOMER), tombstone);
+});
+
+test('applyWrite accepts a merge that another phone also made', () => {
+  const tombstone = { deleted: true, mergedIntoCustomerId: 'customer-2' };
+
+  assert.deepEqual(applyWrite(tombstone, MERGE_CUSTOMER), tombstone);
+});
+
+test('applyWrite refuses to merge a customer that was merged into another one', () => {
+  const tombstone = { deleted: true, mergedIntoCustomerId: 'customer-3' };
+
+  assert.throws(() => applyWrite(tombstone, MERGE_CUSTOMER), { errorCode: 'documentDeleted' });
+});
+
+test('applyWrite refuses to merge a deleted customer', () => {
+  assert.throws(() => applyWrite({ deleted: true }, MERGE_CUSTOMER), { errorCode: 'documentDeleted' });
 });
 
 for (const write of [CREATE_CUSTOMER, RENAME_CUSTOMER]) {

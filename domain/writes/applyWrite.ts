@@ -2,7 +2,7 @@ import { CodedError } from '../codedError';
 import { COLLECTION_SCHEMAS, type CollectionName, type DocumentFields } from '../documents/collections';
 import type { OrderFields } from '../documents/order';
 import type { SaleFields } from '../documents/sale';
-import { isTombstone } from '../documents/tombstone';
+import { isTombstone, type Tombstone } from '../documents/tombstone';
 import { applySaleCommand } from '../sales/saleCommands';
 import type { Write, WriteErrorCode } from './write';
 
@@ -18,9 +18,15 @@ export function applyWrite(currentDocument: DocumentFields | undefined, write: W
   return result.data;
 }
 
+/** A merge repeats only the same merge: after any other deletion, the sales would not reach its target. */
+function isRepeatedDeletion(tombstone: Pick<Tombstone, 'mergedIntoCustomerId'>, write: Write): boolean {
+  if (write.type !== 'delete') return false;
+  return !write.mergedIntoCustomerId || write.mergedIntoCustomerId === tombstone.mergedIntoCustomerId;
+}
+
 function buildNextDocument(currentDocument: DocumentFields | undefined, write: Write): object {
   if (currentDocument && isTombstone(currentDocument)) {
-    if (write.type === 'delete') return currentDocument;
+    if (isRepeatedDeletion(currentDocument, write)) return currentDocument;
     throw createRefusal('documentDeleted', write, 'is deleted');
   }
   if (write.type === 'delete') {
