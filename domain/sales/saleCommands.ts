@@ -18,6 +18,17 @@ interface MarkInstalmentPaid {
   instalmentAmountCents: number;
   /** Its `amountCents` is the instalment's balance as the screen showed it. */
   payment: NewPayment;
+  /** In the undo of a removal, the sum of the payment's parts before it. The undo restores no more than that. */
+  maxPaymentCents?: number;
+}
+
+interface RemovePayment {
+  name: 'removePayment';
+  paymentId: string;
+  /** Removes only that instalment's part of the payment. */
+  instalmentNumber?: number;
+  /** That part's amount as the screen showed it, since the server may have spread the payment differently. */
+  partCents?: number;
 }
 
 interface RecordPayment {
@@ -40,8 +51,7 @@ export type SaleCommand =
   | MarkInstalmentPaid
   | RecordPayment
   | EditSale
-  /** With `instalmentNumber`, removes only that instalment's part of the payment. */
-  | { name: 'removePayment'; paymentId: string; instalmentNumber?: number }
+  | RemovePayment
   | { name: 'editPayment'; paymentId: string; fields: Partial<Pick<Payment, 'paidDate' | 'method'>> }
   | { name: 'moveDueDate'; instalmentNumber: number; dueDate: CalendarDate };
 
@@ -55,7 +65,7 @@ export function applySaleCommand(sale: SaleFields, command: SaleCommand): SaleFi
     case 'editSale':
       return editSale(sale, command);
     case 'removePayment':
-      return removePayment(sale, command.paymentId, command.instalmentNumber);
+      return removePayment(sale, command);
     case 'editPayment':
       return editPayment(sale, command.paymentId, command.fields);
     case 'moveDueDate':
@@ -63,14 +73,26 @@ export function applySaleCommand(sale: SaleFields, command: SaleCommand): SaleFi
   }
 }
 
+/** Returns the sum of the parts of one payment in a sale or an instalment. */
+export function calculatePaymentCents({ payments }: Pick<SaleFields, 'payments'>, paymentId: string): number {
+  return calculatePaidCents({ payments: payments.filter((payment) => payment.paymentId === paymentId) });
+}
+
 function markInstalmentPaid(
   sale: SaleFields,
-  { instalmentNumber, instalmentAmountCents, payment }: MarkInstalmentPaid,
+  { instalmentNumber, instalmentAmountCents, payment, maxPaymentCents = Infinity }: MarkInstalmentPaid,
 ): SaleFields {
+  // An undo finds the payment in the sale if its removal was discarded, or if another phone restored it.
+  const unrecordedCents = Math.min(
+    payment.amountCents,
+    maxPaymentCents - calculatePaymentCents(sale, payment.paymentId),
+  );
+  if (unrecordedCents <= 0) return sale;
+
   const instalment = listInstalmentBalances(sale).find((candidate) => candidate.instalmentNumber === instalmentNumber);
   if (instalment?.amountCents === instalmentAmountCents) {
     // Capping the amount makes two phones that mark one instalment count it once.
-    const amountCents = Math.min(payment.amountCents, instalment.balanceCents);
+    const amountCents = Math.min(unrecordedCents, instalment.balanceCents);
     return recordPayment(sale, { ...payment, amountCents }, instalmentNumber);
   }
 
@@ -82,7 +104,7 @@ function markInstalmentPaid(
       `instalmentNumber ${instalmentNumber} was edited and paid since the command was built`,
     );
   }
-  return recordPayment(sale, payment, instalmentNumber);
+  return recordPayment(sale, { ...payment, amountCents: unrecordedCents }, instalmentNumber);
 }
 
 function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNumber?: number): SaleFields {
@@ -111,11 +133,18 @@ function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNum
   return { ...sale, payments };
 }
 
-function removePayment(sale: SaleFields, paymentId: string, instalmentNumber?: number): SaleFields {
-  const isRemoved = (payment: Payment): boolean =>
-    payment.paymentId === paymentId &&
-    (instalmentNumber === undefined || payment.instalmentNumber === instalmentNumber);
-  return { ...sale, payments: sale.payments.filter((payment) => !isRemoved(payment)) };
+function removePayment(sale: SaleFields, { paymentId, instalmentNumber, partCents }: RemovePayment): SaleFields {
+  const parts = sale.payments.filter((payment) => payment.paymentId === paymentId);
+  const removedParts = parts.filter(
+    (part) => instalmentNumber === undefined || part.instalmentNumber === instalmentNumber,
+  );
+  if (partCents !== undefined && parts.length > 0 && calculatePaidCents({ payments: removedParts }) !== partCents) {
+    throw new CodedError(
+      'instalmentMissing',
+      `instalmentNumber ${instalmentNumber} does not hold partCents ${partCents} of paymentId ${paymentId}`,
+    );
+  }
+  return { ...sale, payments: sale.payments.filter((payment) => !removedParts.includes(payment)) };
 }
 
 function editPayment(sale: SaleFields, paymentId: string, fields: Partial<Payment>): SaleFields {

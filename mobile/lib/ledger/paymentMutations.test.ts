@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@freguesia/domain/calendarDate';
 import type { Sale, SaleFields } from '@freguesia/domain/documents/sale';
-import { createPaymentFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
+import {
+  createPaymentFixture,
+  createSaleFixture,
+  createSaleLineFixture,
+} from '@freguesia/domain/fixtures/documentFixtures';
 import { MAX_WRITES_PER_MUTATION } from '@freguesia/domain/limits';
 import { listReceivables } from '@freguesia/domain/sales/ledgerTotals';
 import { calculateBalanceCents } from '@freguesia/domain/sales/saleBalance';
@@ -151,4 +155,40 @@ test('getDefaultPaymentMethod returns the method of the latest payment of a cred
   const sale = createSaleFixture({ payments: [createPaymentFixture({ amountCents: 100, method: 'cash' })] });
 
   assert.equal(getDefaultPaymentMethod(sale), 'cash');
+});
+
+/** She received 7,000 cents on instalments 1 and 2, but another phone had paid instalment 1 of 3. */
+function buildDivergedSales() {
+  const sale = createSaleFixture({
+    lines: [createSaleLineFixture({ unitPriceCents: 15_000 })],
+    plan: { instalmentCount: 3, firstDueDate: '2027-01-15' },
+  });
+  return {
+    shownParts: listPaymentParts(receiveAmount([sale], 7000), PAYMENT.paymentId),
+    serverSales: receiveAmount([{ ...sale, payments: [createPaymentFixture({ amountCents: 5000 })] }], 7000),
+  };
+}
+
+test('buildRemovePaymentChange removes a whole payment that the server put on other instalments', () => {
+  const { shownParts, serverSales } = buildDivergedSales();
+
+  const { drafts } = buildRemovePaymentChange('Ana', shownParts);
+
+  assert.deepEqual(listPaymentParts(applyDrafts(serverSales, drafts), PAYMENT.paymentId), []);
+});
+
+test('buildRemovePaymentChange is refused for one part that the server put on another instalment', () => {
+  const { shownParts, serverSales } = buildDivergedSales();
+
+  const { drafts } = buildRemovePaymentChange('Ana', shownParts.slice(0, 1));
+
+  assert.throws(() => applyDrafts(serverSales, drafts), { errorCode: 'instalmentMissing' });
+});
+
+test('buildRemovePaymentChange returns an undo that adds nothing when another phone restored the payment', () => {
+  const sales = receiveAmount([createSale('a', '2027-01-15')], 3000);
+
+  const { undo } = buildRemovePaymentChange('Ana', listPaymentParts(sales, PAYMENT.paymentId));
+
+  assert.deepEqual(applyDrafts(sales, undo), sales);
 });

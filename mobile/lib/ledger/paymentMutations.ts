@@ -4,7 +4,7 @@ import type { Payment, PaymentMethod, Sale } from '@freguesia/domain/documents/s
 import { formatMoney } from '@freguesia/domain/money';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
 import { findLatestPayment, listInstalmentBalances } from '@freguesia/domain/sales/saleBalance';
-import type { NewPayment } from '@freguesia/domain/sales/saleCommands';
+import { calculatePaymentCents, type NewPayment } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
 import { splitMutation, type UndoableChange } from '../account/mutationDrafts';
 import type { MutationDraft } from '../sync/syncState';
@@ -19,7 +19,12 @@ export interface PaymentChange extends UndoableChange {
 }
 
 /** The part of a received amount that went to one instalment. */
-type PaymentPart = Payment & { saleId: string; instalmentAmountCents: number };
+interface PaymentPart extends Payment {
+  saleId: string;
+  instalmentAmountCents: number;
+  /** The sum of the payment's parts in this sale. */
+  salePaymentCents: number;
+}
 
 function buildRecordDrafts(customerName: string, amountCents: number, writes: Write[]): MutationDraft[] {
   return splitMutation({ description: `Receber ${formatMoney(amountCents)} de ${customerName}`, writes });
@@ -40,11 +45,17 @@ export function getDefaultPaymentMethod(sale: Sale): PaymentMethod {
 
 export function listPaymentParts(sales: readonly Sale[], paymentId: string): PaymentPart[] {
   return sales.flatMap((sale) =>
-    listInstalmentBalances(sale).flatMap(({ amountCents, payments }) =>
-      payments
-        .filter((payment) => payment.paymentId === paymentId)
-        .map((payment) => ({ ...payment, saleId: sale.id, instalmentAmountCents: amountCents })),
-    ),
+    listInstalmentBalances(sale).flatMap((instalment) => {
+      const payment = instalment.payments.find((candidate) => candidate.paymentId === paymentId);
+      if (!payment) return [];
+      return {
+        ...payment,
+        amountCents: calculatePaymentCents(instalment, paymentId),
+        saleId: sale.id,
+        instalmentAmountCents: instalment.amountCents,
+        salePaymentCents: calculatePaymentCents(sale, paymentId),
+      };
+    }),
   );
 }
 
@@ -87,20 +98,48 @@ export function buildReceivePaymentChange(
   };
 }
 
+/** `saleParts` are parts of one payment in one sale. All of them are removed wherever the server has put them. */
+function buildRemoveWrites(saleParts: readonly PaymentPart[]): Write[] {
+  const [firstPart] = saleParts;
+  if (firstPart?.salePaymentCents === sumBy(saleParts, (part) => part.amountCents)) {
+    return [buildSaleCommandWrite(firstPart.saleId, { name: 'removePayment', paymentId: firstPart.paymentId })];
+  }
+  return saleParts.map(({ saleId, paymentId, instalmentNumber, amountCents }) =>
+    buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber, partCents: amountCents }),
+  );
+}
+
+/** `markInstalmentPaid` is capped at the instalment's balance, so the undo cannot repeat another phone's payment. */
+function buildRestoreWrite(part: PaymentPart): Write {
+  const { saleId, instalmentNumber, instalmentAmountCents, salePaymentCents, ...payment } = part;
+  return buildSaleCommandWrite(saleId, {
+    name: 'markInstalmentPaid',
+    instalmentNumber,
+    instalmentAmountCents,
+    payment,
+    maxPaymentCents: salePaymentCents,
+  });
+}
+
 export function buildRemovePaymentChange(customerName: string, parts: readonly PaymentPart[]): PaymentChange {
   const amountCents = sumBy(parts, (part) => part.amountCents);
-  const removeWrites = parts.map(({ saleId, paymentId, instalmentNumber }) =>
-    buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber }),
-  );
-  // markInstalmentPaid is capped at the instalment's balance, so the undo cannot repeat another phone's payment.
-  const recordWrites = parts.map(({ saleId, instalmentNumber, instalmentAmountCents, ...payment }) =>
-    buildSaleCommandWrite(saleId, { name: 'markInstalmentPaid', instalmentNumber, instalmentAmountCents, payment }),
-  );
+  const removeWrites = [...groupBy(parts, (part) => part.saleId).values()].flatMap(buildRemoveWrites);
   return {
     drafts: buildRemoveDrafts(customerName, amountCents, removeWrites),
     successMessage: `Pagamento de ${formatMoney(amountCents)} removido`,
-    undo: buildRecordDrafts(customerName, amountCents, recordWrites),
+    undo: buildRecordDrafts(customerName, amountCents, parts.map(buildRestoreWrite)),
   };
+}
+
+/** Removes only the instalment's own part of the payment. */
+export function buildUnmarkPaidChange(
+  customerName: string,
+  { sale, instalment }: Receivable,
+  paymentId: string,
+): PaymentChange {
+  const parts = listPaymentParts([sale], paymentId);
+  const instalmentParts = parts.filter((part) => part.instalmentNumber === instalment.instalmentNumber);
+  return buildRemovePaymentChange(customerName, instalmentParts);
 }
 
 export function buildEditPaymentMutations(

@@ -10,7 +10,7 @@ import { findEarliestDate } from './earliestDate';
 import {
   buildMarkPaidChange,
   buildMoveDueDateChange,
-  buildRemovePaymentChange,
+  buildUnmarkPaidChange,
   type PaymentChange,
 } from './paymentMutations';
 
@@ -37,9 +37,7 @@ export function useInstalmentActions(receivable: Receivable): InstalmentActions 
       const closingPayment = instalment.balanceCents === 0 ? findLatestPayment(instalment) : undefined;
       return saveChange(
         closingPayment
-          ? buildRemovePaymentChange(customerName, [
-              { ...closingPayment, saleId: sale.id, instalmentAmountCents: instalment.amountCents },
-            ])
+          ? buildUnmarkPaidChange(customerName, receivable, closingPayment.paymentId)
           : buildMarkPaidChange(customerName, receivable, { paymentId: createId(), paidDate: today }),
       );
     },
