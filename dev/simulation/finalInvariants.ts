@@ -5,7 +5,13 @@ import type { SaleCommand } from '@freguesia/domain/sales/saleCommands';
 import type { Write } from '@freguesia/domain/writes/write';
 import { buildKeyPath } from '@freguesia/mobile/lib/sync/mutationDependencies';
 import { buildDocumentPath, type SyncState } from '@freguesia/mobile/lib/sync/syncState';
-import { describeAction, getNewPayment, sumPaymentCents, type LoggedAction } from './actionLog';
+import {
+  describeAction,
+  getMaxPaymentCents,
+  sumPaymentCents,
+  type LoggedAction,
+  type LoggedPayment,
+} from './actionLog';
 import { SIMULATED_COLLECTIONS, type SimulationBackend } from './simulationBackend';
 
 type DocumentsByPath = Map<string, StoredDocument>;
@@ -33,50 +39,87 @@ export async function listDivergences(backend: SimulationBackend, states: SyncSt
   });
 }
 
-/** Returns whether `other` legitimately makes the server hold less of the payment than `command` asked for. */
-function canReducePayment(command: SaleCommand, other: SaleCommand): boolean {
-  if (other.name === 'removePayment') return 'payment' in command && other.paymentId === command.payment.paymentId;
-  // Two payments of one instalment count once.
-  return command.name === 'markInstalmentPaid' && other !== command && 'payment' in other;
+function listSaleCommands({ writes }: LoggedAction, saleId: string): SaleCommand[] {
+  return writes.flatMap((write) => (write.type === 'saleCommand' && write.documentId === saleId ? write.command : []));
 }
 
-function findPaymentViolation(write: Write, sale: StoredDocument | undefined, appliedWrites: Write[]): string | null {
-  const payment = getNewPayment(write);
-  const serverCents = payment && sumPaymentCents(sale, payment.paymentId);
-  if (write.type !== 'saleCommand' || !payment || serverCents === undefined) return null;
-
-  const expectedCents = appliedWrites.includes(write) ? payment.amountCents : 0;
-  if (serverCents > expectedCents) return 'is doubled on the server';
-  const canBeReduced = appliedWrites.some(
-    (other) =>
-      other.type === 'saleCommand' &&
-      other.documentId === write.documentId &&
-      canReducePayment(write.command, other.command),
-  );
-  return serverCents < expectedCents && !canBeReduced ? 'lost its payment' : null;
+/** Only the order of one phone's actions on one document is known. */
+function isAppliedBefore(first: LoggedAction, second: LoggedAction, appliedActions: LoggedAction[]): boolean {
+  return first.phoneIndex === second.phoneIndex && appliedActions.indexOf(first) < appliedActions.indexOf(second);
 }
 
-function findWriteViolation(write: Write, document: StoredDocument | undefined, appliedWrites: Write[]): string | null {
-  if (appliedWrites.includes(write)) {
-    if (!document) return 'lost its document';
-    if (write.type === 'delete' && !isTombstone(document)) return 'deleted a document that returned';
-  }
-  return findPaymentViolation(write, document, appliedWrites);
+/** Returns whether another of `appliedActions` legitimately makes the server hold less than `payment`. */
+function canBeReduced(action: LoggedAction, payment: LoggedPayment, appliedActions: LoggedAction[]): boolean {
+  const { saleId, paymentId } = payment;
+  const marksInstalment = listSaleCommands(action, saleId).some(({ name }) => name === 'markInstalmentPaid');
+
+  return appliedActions.some((other) => {
+    if (other === action) return false;
+    // Two payments of one instalment count once.
+    if (marksInstalment && other.payments.some((otherPayment) => otherPayment.saleId === saleId)) return true;
+    return (
+      !isAppliedBefore(other, action, appliedActions) &&
+      listSaleCommands(other, saleId).some(
+        (command) => command.name === 'removePayment' && command.paymentId === paymentId,
+      )
+    );
+  });
+}
+
+function listPaymentViolations(
+  action: LoggedAction,
+  documents: DocumentsByPath,
+  appliedActions: LoggedAction[],
+): string[] {
+  return action.payments.flatMap((payment) => {
+    const serverCents = sumPaymentCents(documents.get(buildDocumentPath('sales', payment.saleId)), payment.paymentId);
+    if (serverCents === undefined) return [];
+    if (serverCents > getMaxPaymentCents(payment, appliedActions)) return 'is doubled on the server';
+    const isReduced = appliedActions.includes(action) && serverCents < payment.amountCents;
+    return isReduced && !canBeReduced(action, payment, appliedActions) ? 'lost its payment' : [];
+  });
+}
+
+/** Returns whether a payment that `action` removed whole is on the server, although no later action recorded it. */
+function keepsRemovedPayment(
+  action: LoggedAction,
+  documents: DocumentsByPath,
+  appliedActions: LoggedAction[],
+): boolean {
+  const laterPayments = appliedActions
+    .filter((other) => !isAppliedBefore(other, action, appliedActions))
+    .flatMap(({ payments }) => payments);
+  return action.writes.some((write) => {
+    if (write.type !== 'saleCommand' || write.command.name !== 'removePayment') return false;
+    const { paymentId, partCents } = write.command;
+    if (partCents !== undefined || laterPayments.some((payment) => payment.paymentId === paymentId)) return false;
+    return Boolean(sumPaymentCents(documents.get(buildKeyPath(write)), paymentId));
+  });
+}
+
+function listAppliedWriteViolations(write: Write, documents: DocumentsByPath): string[] {
+  const document = documents.get(buildKeyPath(write));
+  if (!document) return ['lost its document'];
+  if (write.type !== 'delete') return [];
+  if (!isTombstone(document)) return ['deleted a document that returned'];
+  const isMergeLost = write.mergedIntoCustomerId && write.mergedIntoCustomerId !== document.mergedIntoCustomerId;
+  return isMergeLost ? ['did not pass the sales to the remaining customer'] : [];
 }
 
 /** Checks the server against `actions`, once the queues are empty and every failed mutation has been discarded. */
 export async function listServerViolations(backend: SimulationBackend, actions: LoggedAction[]): Promise<string[]> {
-  const serverDocuments = await readServerDocuments(backend);
+  const documents = await readServerDocuments(backend);
   const appliedFlags = await Promise.all(actions.map(({ id }) => backend.isMutationApplied(id)));
-  const appliedWrites = actions.filter((_, index) => appliedFlags[index]).flatMap(({ writes }) => writes);
+  const appliedActions = actions.filter((_, index) => appliedFlags[index]);
 
-  return actions.flatMap((action, index) => {
-    const violations = action.writes.map((write) =>
-      findWriteViolation(write, serverDocuments.get(buildKeyPath(write)), appliedWrites),
-    );
-    if (action.status !== 'unknown' && appliedFlags[index] !== (action.status === 'confirmed')) {
-      violations.push(`was ${action.status} but is ${appliedFlags[index] ? 'applied' : 'not applied'}`);
+  return actions.flatMap((action) => {
+    const isApplied = appliedActions.includes(action);
+    const violations = listPaymentViolations(action, documents, appliedActions);
+    if (isApplied) violations.push(...action.writes.flatMap((write) => listAppliedWriteViolations(write, documents)));
+    if (isApplied && keepsRemovedPayment(action, documents, appliedActions)) violations.push('left its payment');
+    if (action.status !== 'unknown' && isApplied !== (action.status === 'confirmed')) {
+      violations.push(`was ${action.status} but is ${isApplied ? 'applied' : 'not applied'}`);
     }
-    return violations.filter(Boolean).map((violation) => `${describeAction(action)} ${violation}`);
+    return violations.map((violation) => `${describeAction(action)} ${violation}`);
   });
 }

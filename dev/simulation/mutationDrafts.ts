@@ -1,8 +1,18 @@
 import type { Sale } from '@freguesia/domain/documents/sale';
-import { createCustomerFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
+import {
+  createCollectionsFixture,
+  createCustomerFixture,
+  createOrderFixture,
+  createSaleFixture,
+} from '@freguesia/domain/fixtures/documentFixtures';
 import type { NewSale } from '@freguesia/domain/sales/buildSale';
-import type { NewPayment, SaleCommand } from '@freguesia/domain/sales/saleCommands';
+import type { NewPayment } from '@freguesia/domain/sales/saleCommands';
+import { buildSaleCommandWrite } from '@freguesia/mobile/lib/ledger/saleMutations';
+import { buildOrderDraft } from '@freguesia/mobile/lib/saleForm/initialDrafts';
+import { buildCreateSaleMutation, type SaveContext } from '@freguesia/mobile/lib/saleForm/saleFormMutations';
 import { buildDocumentPath, type MutationDraft } from '@freguesia/mobile/lib/sync/syncState';
+
+// Fixed drafts for the engine's tests and benchmark. The simulation takes its drafts from `generateChange`.
 
 export function buildCustomerDraft(customerId: string): MutationDraft {
   const { id, ...fields } = createCustomerFixture({ id: customerId });
@@ -28,16 +38,9 @@ export function buildSaleDraft(overrides: Partial<Sale & NewSale>): MutationDraf
   };
 }
 
-export function buildCommandDraft(documentId: string, command: SaleCommand): MutationDraft {
-  return { description: command.name, writes: [{ type: 'saleCommand', collection: 'sales', documentId, command }] };
-}
-
-export function buildNewPayment(paymentId: string, amountCents: number): NewPayment {
-  return { paymentId, amountCents, paidDate: '2027-01-12', method: 'pix' };
-}
-
 export function buildPaymentDraft(saleId: string, amountCents: number, paymentId = 'payment-1'): MutationDraft {
-  return buildCommandDraft(saleId, { name: 'recordPayment', payment: buildNewPayment(paymentId, amountCents) });
+  const payment: NewPayment = { paymentId, amountCents, paidDate: '2027-01-12', method: 'pix' };
+  return { description: 'recordPayment', writes: [buildSaleCommandWrite(saleId, { name: 'recordPayment', payment })] };
 }
 
 export function buildDeleteDraft(collection: 'customers' | 'sales' | 'orders', documentId: string): MutationDraft {
@@ -46,24 +49,9 @@ export function buildDeleteDraft(collection: 'customers' | 'sales' | 'orders', d
 
 /** Converts the order into a sale to a new customer. */
 export function buildConversionDraft(orderId: string, customerId: string): MutationDraft {
-  return {
-    description: 'convert order',
-    writes: [
-      { type: 'resolveOrder', collection: 'orders', documentId: orderId, status: 'converted' },
-      ...buildCustomerDraft(customerId).writes,
-      ...buildSaleDraft({ id: orderId, orderId, customerId }).writes,
-    ],
-  };
-}
-
-export function buildMergeDraft(documentId: string, mergedIntoCustomerId: string, saleIds: string[]): MutationDraft {
-  const fields = { customerId: mergedIntoCustomerId };
-  return {
-    description: 'merge customers',
-    writes: [
-      ...saleIds.map((saleId) => ({ type: 'merge', collection: 'sales', documentId: saleId, fields }) as const),
-      { type: 'delete', collection: 'customers', documentId, mergedIntoCustomerId },
-    ],
-    dependencyPaths: [buildDocumentPath('customers', mergedIntoCustomerId)],
-  };
+  const collections = createCollectionsFixture();
+  const order = createOrderFixture({ id: orderId });
+  const draft = buildOrderDraft(order, { collections, catalog: new Map(), today: '2027-01-12' });
+  const context: SaveContext = { collections, createId: () => customerId, clock: { now: () => order.createdAt } };
+  return buildCreateSaleMutation(draft, { saleId: orderId, orderId }, context);
 }

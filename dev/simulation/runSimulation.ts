@@ -1,16 +1,19 @@
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { createOrderFixture } from '@freguesia/domain/fixtures/documentFixtures';
-import type { SyncState } from '@freguesia/mobile/lib/sync/syncState';
+import type { MutationDraft, SyncState } from '@freguesia/mobile/lib/sync/syncState';
 import type { Random } from '../demo/random';
-import type { LoggedAction } from './actionLog';
+import { createLoggedAction, type LoggedAction } from './actionLog';
 import { waitForDelay, waitUntil } from './delay';
 import { listDivergences, listServerViolations } from './finalInvariants';
-import { generateDraft, runWeightedChoice } from './randomDrafts';
+import { generateChange } from './randomChanges';
+import { generateContact } from './randomForms';
 import { listScreenViolations } from './screenInvariants';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
 import type { NetworkMode, SimulationBackend } from './simulationBackend';
+import { runWeightedChoice } from './weightedChoice';
 
 const NETWORK_MODES: NetworkMode[] = ['online', 'online', 'online', 'offline', 'stalled', 'losingReplies'];
+const UNDO_PROBABILITY = 0.25;
 
 interface SimulationOptions {
   backend: SimulationBackend;
@@ -33,6 +36,7 @@ function getState(phone: SimulatedPhone): SyncState {
 export async function runSimulation(options: SimulationOptions): Promise<SimulationResult> {
   const { backend, random, stepCount, maxPauseMs } = options;
   const actions: LoggedAction[] = [];
+  const undoDraftsByPhone = new Map<SimulatedPhone, MutationDraft[]>();
   const violations = new Set<string>();
   const addViolations = (messages: string[]): void => messages.forEach((message) => violations.add(message));
   const polling = { intervalMs: maxPauseMs / 4, timeoutMs: maxPauseMs * 200 };
@@ -47,22 +51,28 @@ export async function runSimulation(options: SimulationOptions): Promise<Simulat
     }),
   );
 
+  function saveDrafts(phone: SimulatedPhone, drafts: MutationDraft[], undo?: MutationDraft[]): void {
+    const newActions = drafts.map((draft) => createLoggedAction(draft, random.nextUuid(), phones.indexOf(phone)));
+    actions.push(...newActions);
+    undoDraftsByPhone.delete(phone);
+    phone.enqueueMutations(newActions).then(
+      () => {
+        newActions.forEach((action) => (action.status = 'confirmed'));
+        if (undo) undoDraftsByPhone.set(phone, undo);
+      },
+      // Full storage can stop a bulk save halfway, so only its last mutation is certainly not stored.
+      () => newActions.slice(-1).forEach((action) => (action.status = 'rejected')),
+    );
+  }
+
   function performAction(phone: SimulatedPhone): void {
     const { loadStatus, collections } = getState(phone);
     // A screen waits for one save before it offers the next.
     if (loadStatus !== 'ready' || phone.isSaving()) return;
-    const draft = generateDraft(random, collections);
-    const action: LoggedAction = {
-      ...draft,
-      id: random.nextUuid(),
-      phoneIndex: phones.indexOf(phone),
-      status: 'unknown',
-    };
-    actions.push(action);
-    phone.enqueueMutation(action.id, draft).then(
-      () => (action.status = 'confirmed'),
-      () => (action.status = 'rejected'),
-    );
+    const undoDrafts = undoDraftsByPhone.get(phone);
+    if (undoDrafts && random.nextBoolean(UNDO_PROBABILITY)) return saveDrafts(phone, undoDrafts);
+    const { drafts, undo } = generateChange(random, collections);
+    saveDrafts(phone, drafts, undo);
   }
 
   function resolveFailure(phone: SimulatedPhone, choice: 'retry' | 'discard'): void {
@@ -83,7 +93,10 @@ export async function runSimulation(options: SimulationOptions): Promise<Simulat
   }
 
   function placeOrder(): Promise<void> {
-    const { id, ...fields } = createOrderFixture({ id: random.nextUuid() });
+    const { id, ...fields } = createOrderFixture({
+      id: random.nextUuid(),
+      shopperPhone: generateContact(random).phone,
+    });
     return backend.writeDocument('orders', id, fields);
   }
 

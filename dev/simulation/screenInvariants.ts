@@ -1,7 +1,8 @@
+import type { Collections } from '@freguesia/domain/documents/collections';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import type { Write } from '@freguesia/domain/writes/write';
 import type { SyncState } from '@freguesia/mobile/lib/sync/syncState';
-import { describeAction, getNewPayment, sumPaymentCents, type LoggedAction } from './actionLog';
+import { describeAction, getMaxPaymentCents, sumPaymentCents, type LoggedAction } from './actionLog';
 
 /** Returns whether another action can legitimately keep the result of `action` off its phone's screen. */
 function hasConflictingAction(action: LoggedAction, actions: readonly LoggedAction[]): boolean {
@@ -17,6 +18,25 @@ function hasConflictingAction(action: LoggedAction, actions: readonly LoggedActi
   );
 }
 
+function isShownDoubled(action: LoggedAction, { sales }: Collections, actions: readonly LoggedAction[]): boolean {
+  return action.payments.some((payment) => {
+    const shownCents = sumPaymentCents(sales.get(payment.saleId), payment.paymentId) ?? 0;
+    return shownCents > payment.amountCents && shownCents > getMaxPaymentCents(payment, actions);
+  });
+}
+
+function isHidden({ writes, payments }: LoggedAction, collections: Collections): boolean {
+  const hasHiddenWrite = writes.some(({ type, collection, documentId }) => {
+    const document = collections[collection].get(documentId);
+    return (type === 'create' && !document) || (type === 'delete' && !(document && isTombstone(document)));
+  });
+  const hasHiddenPayment = payments.some(({ saleId, paymentId, amountCents }) => {
+    const shownCents = sumPaymentCents(collections.sales.get(saleId), paymentId);
+    return shownCents !== undefined && shownCents < amountCents;
+  });
+  return hasHiddenWrite || hasHiddenPayment;
+}
+
 /** Returns what is wrong with one state that the screen of phone `phoneIndex` shows. */
 export function listScreenViolations(
   { collections, loadStatus }: SyncState,
@@ -26,20 +46,11 @@ export function listScreenViolations(
   if (loadStatus !== 'ready') return [];
   const violations: string[] = [];
   for (const action of actions) {
-    for (const write of action.writes) {
-      const document = collections[write.collection].get(write.documentId);
-      const payment = getNewPayment(write);
-      const shownCents = (payment && sumPaymentCents(document, payment.paymentId)) ?? NaN;
-      if (payment && shownCents > payment.amountCents) violations.push(`${describeAction(action)} shows doubled`);
+    if (isShownDoubled(action, collections, actions)) violations.push(`${describeAction(action)} shows doubled`);
 
-      if (action.phoneIndex !== phoneIndex || action.status !== 'confirmed') continue;
-      const isHidden =
-        (write.type === 'create' && !document) ||
-        (write.type === 'delete' && !(document && isTombstone(document))) ||
-        (payment && shownCents < payment.amountCents);
-      if (isHidden && !hasConflictingAction(action, actions))
-        violations.push(`${describeAction(action)} left the screen`);
-    }
+    if (action.phoneIndex !== phoneIndex || action.status !== 'confirmed') continue;
+    if (isHidden(action, collections) && !hasConflictingAction(action, actions))
+      violations.push(`${describeAction(action)} left the screen`);
   }
   return violations;
 }

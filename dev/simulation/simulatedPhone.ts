@@ -23,8 +23,8 @@ interface SimulatedPhoneOptions {
 /** The real sync engine on faulty storage, in an app process that restarts whenever it is killed. */
 export interface SimulatedPhone {
   getSync(): AccountSync;
-  /** Never settles if the process is killed while it is storing the mutation. */
-  enqueueMutation(mutationId: string, draft: MutationDraft): Promise<void>;
+  /** Never settles if the process is killed while it is storing the mutations. */
+  enqueueMutations(mutations: (MutationDraft & { id: string })[]): Promise<void>;
   isSaving(): boolean;
   setNetworkMode(mode: NetworkMode): void;
   setStorageFailureProbability(probability: number): void;
@@ -40,7 +40,8 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
   let storageFailureProbability = 0;
   let writeCountUntilKill = Infinity;
   let currentProcessId = 0;
-  let savingMutationId: string | null = null;
+  /** The ids that the save in progress has yet to take, or null between saves. */
+  let unusedMutationIds: string[] | null = null;
   let sync = startProcess();
 
   function createProcessStorage(processId: number): KeyValueStorage {
@@ -67,7 +68,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
       storage: createProcessStorage(currentProcessId),
       transport: network.createTransport(),
       clock: { now: () => START_TIME + random.nextInteger(-MAX_CLOCK_ERROR_MS, MAX_CLOCK_ERROR_MS) },
-      createId: () => savingMutationId as string,
+      createId: () => unusedMutationIds?.shift() as string,
       connectivity,
     });
     accountSync.store.subscribe((state) => accountSync === sync && onState(state));
@@ -76,7 +77,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
 
   function restartProcess(): void {
     currentProcessId += 1;
-    savingMutationId = null;
+    unusedMutationIds = null;
     // This only ends its timers and listeners: its storage no longer accepts writes, and a sent commit still applies.
     void sync.stop();
     sync = startProcess();
@@ -84,11 +85,11 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
 
   return {
     getSync: () => sync,
-    enqueueMutation(mutationId, draft) {
-      savingMutationId = mutationId;
-      return sync.enqueueMutation(draft).finally(() => (savingMutationId = null));
+    enqueueMutations(mutations) {
+      unusedMutationIds = mutations.map(({ id }) => id);
+      return sync.enqueueMutations(mutations).finally(() => (unusedMutationIds = null));
     },
-    isSaving: () => savingMutationId !== null,
+    isSaving: () => unusedMutationIds !== null,
     setNetworkMode(mode) {
       network.setMode(mode);
       connectivity.setOnline(mode !== 'offline');
