@@ -17,6 +17,7 @@ import { importCatalog } from './catalog/importCatalog';
 import { importCatalogRequestSchema, MAX_IMPORT_REQUEST_BYTES } from './catalog/importCatalogApi';
 import type { Dependencies } from './dependencies';
 import { defineCallable, parseRequest, requireCallerId, requireCuratorId } from './shared/callable';
+import { getCallerSubnet } from './shared/callerSubnet';
 import { runRetriedTrigger } from './shared/trigger';
 import { sendOrderEmail } from './store/sendOrderEmail';
 
@@ -39,9 +40,11 @@ export function createFunctions(
 
   function definePublicCallable<Schema extends z.ZodType>(
     schema: Schema,
-    handler: (dependencies: Dependencies, request: z.output<Schema>) => Promise<unknown>,
+    handler: (dependencies: Dependencies, request: z.output<Schema>, callerSubnet: string) => Promise<unknown>,
   ): HttpsFunction {
-    return defineCallable(baseOptions, (request) => handler(getDependencies(), parseRequest(request, schema)));
+    return defineCallable(baseOptions, (request) =>
+      handler(getDependencies(), parseRequest(request, schema), getCallerSubnet(request.rawRequest.headers)),
+    );
   }
 
   function defineSignedInCallable<Schema extends z.ZodType>(

@@ -4,6 +4,8 @@ import { createTestDependencies } from '@freguesia/dev/testing/testDependencies'
 import { createFunctions } from '../src/createFunctions';
 import { createUniqueEmail, createUniqueName, receiveCode } from './testSupport';
 
+const CALLER_IP = '203.0.113.7';
+
 /** Returns a function that gives everything written to standard output and standard error since. */
 function captureLogs(context) {
   const writeMocks = [process.stdout, process.stderr].map((stream) => context.mock.method(stream, 'write'));
@@ -12,10 +14,11 @@ function captureLogs(context) {
 
 /** Runs a callable in-process, with its validation and error handling. */
 function runFunction(dependencies, functionName, data, userId?) {
-  return createFunctions(() => dependencies)[functionName].run({ data, auth: userId && { uid: userId } });
+  const rawRequest = { headers: { 'x-forwarded-for': CALLER_IP } };
+  return createFunctions(() => dependencies)[functionName].run({ data, rawRequest, auth: userId && { uid: userId } });
 }
 
-test('the callables log no code, token, address or name from sign-up to deletion', async (context) => {
+test('the callables log no code, token, e-mail address, IP address or name from sign-up to deletion', async (context) => {
   const readLogs = captureLogs(context);
   const dependencies = createTestDependencies();
   const email = createUniqueEmail();
@@ -29,7 +32,7 @@ test('the callables log no code, token, address or name from sign-up to deletion
   await runFunction(dependencies, 'deleteAccount', {}, uid);
 
   assert.deepEqual(
-    [code, token, email, 'Márcia'].filter((value) => readLogs().includes(value)),
+    [code, token, email, CALLER_IP, 'Márcia'].filter((value) => readLogs().includes(value)),
     [],
   );
 });

@@ -37,7 +37,7 @@ export async function countConcurrentOutcomes(callCount: number, call: (index: n
 
 /** Requests a code with dependencies from `createTestDependencies`, and reads it from the e-mail. */
 export async function receiveCode(dependencies, email: string): Promise<string> {
-  await requestCode(dependencies, { email });
+  await requestCode(dependencies, { email }, createUniqueName());
   return dependencies.sentEmails.at(-1).text.match(/\d{6}/)[0];
 }
 

@@ -9,7 +9,7 @@ export function describeCallableError(error: unknown): string {
       return 'Acabamos de enviar um código. Espere um pouco para pedir outro.';
     case 'tooManyCodes': {
       const minuteCount = Math.ceil(Number(details.retryAfterSeconds) / 60);
-      return `Você pediu muitos códigos. Tente de novo em ${formatCount(minuteCount, 'minuto', 'minutos')}.`;
+      return `Recebemos muitos pedidos de código. Tente de novo em ${formatCount(minuteCount, 'minuto', 'minutos')}.`;
     }
     case 'emailNotSent':
       return 'Não conseguimos enviar o e-mail. Confira o endereço e tente de novo.';

@@ -10,23 +10,32 @@ import { CODE_VALIDITY_MINUTES, getSignInCodeReference, hashSignInCode, type Sig
 import { buildSignInEmail } from './signInEmail';
 
 const RESEND_AFTER_SECONDS = 60;
-const MAX_CODES_PER_HOUR = 5;
+const HOUR_MS = 3_600_000;
+const MAX_HOURLY_CODES_PER_EMAIL = 5;
+/** A mobile carrier puts many subscribers behind one IPv4 address. */
+export const MAX_HOURLY_CODES_PER_SUBNET = 100;
+
+interface SendLimit extends RateLimit {
+  errorCode: CallableErrorCode;
+  errorMessage: string;
+}
 
 /** E-mails a new code. It never looks the address up, so neither its reply nor its timing reveals an account. */
 export async function requestCode(
   dependencies: Dependencies,
   { email }: { email: string },
+  callerSubnet: string,
 ): Promise<CallableResponse<'requestCode'>> {
   const entryId = randomUUID();
-  await consumeSendLimits(dependencies, email, entryId);
+  const limits = buildSendLimits(email, callerSubnet);
+  await consumeSendLimits(dependencies, limits, entryId);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
     await dependencies.sendEmail(buildSignInEmail(email, code));
   } catch (error) {
     logError('Sign-in e-mail was not sent', error);
-    await releaseRateLimit(dependencies, buildHourlyLimit(email), entryId);
-    await releaseRateLimit(dependencies, buildResendLimit(email), entryId);
+    await releaseSendLimits(dependencies, limits, entryId);
     throw new CodedError<CallableErrorCode>('emailNotSent', 'The SMTP server did not accept the message');
   }
 
@@ -40,28 +49,44 @@ export async function requestCode(
   return { resendAfterSeconds: RESEND_AFTER_SECONDS };
 }
 
-async function consumeSendLimits(dependencies: Dependencies, email: string, entryId: string): Promise<void> {
-  const resend = await consumeRateLimit(dependencies, buildResendLimit(email), entryId);
-  if (!resend.isAllowed) {
-    throw new CodedError<CallableErrorCode>('resendTooSoon', `The last code is under ${RESEND_AFTER_SECONDS} s old`, {
-      retryAfterSeconds: resend.retryAfterSeconds,
-    });
-  }
-  const hourly = await consumeRateLimit(dependencies, buildHourlyLimit(email), entryId);
-  if (!hourly.isAllowed) {
-    await releaseRateLimit(dependencies, buildResendLimit(email), entryId);
-    throw new CodedError<CallableErrorCode>('tooManyCodes', `The limit is ${MAX_CODES_PER_HOUR} codes an hour`, {
-      retryAfterSeconds: hourly.retryAfterSeconds,
-    });
+/** The subnet's limit is first, so that a flood is refused after one read and no write. */
+function buildSendLimits(email: string, callerSubnet: string): SendLimit[] {
+  return [
+    {
+      key: ['signInBySubnet', callerSubnet],
+      maxCount: MAX_HOURLY_CODES_PER_SUBNET,
+      window: { type: 'sliding', durationMs: HOUR_MS },
+      errorCode: 'tooManyCodes',
+      errorMessage: `The limit is ${MAX_HOURLY_CODES_PER_SUBNET} codes an hour per IP address`,
+    },
+    {
+      key: ['signInResend', email],
+      maxCount: 1,
+      window: { type: 'sliding', durationMs: RESEND_AFTER_SECONDS * 1000 },
+      errorCode: 'resendTooSoon',
+      errorMessage: `The last code is under ${RESEND_AFTER_SECONDS} s old`,
+    },
+    {
+      key: ['signInHourly', email],
+      maxCount: MAX_HOURLY_CODES_PER_EMAIL,
+      window: { type: 'sliding', durationMs: HOUR_MS },
+      errorCode: 'tooManyCodes',
+      errorMessage: `The limit is ${MAX_HOURLY_CODES_PER_EMAIL} codes an hour per e-mail address`,
+    },
+  ];
+}
+
+/** Counts `entryId` against all of `limits`, or against none and throws the refusal of the first that is reached. */
+async function consumeSendLimits(dependencies: Dependencies, limits: SendLimit[], entryId: string): Promise<void> {
+  for (const [index, limit] of limits.entries()) {
+    const result = await consumeRateLimit(dependencies, limit, entryId);
+    if (!result.isAllowed) {
+      await releaseSendLimits(dependencies, limits.slice(0, index), entryId);
+      throw new CodedError(limit.errorCode, limit.errorMessage, { retryAfterSeconds: result.retryAfterSeconds });
+    }
   }
 }
 
-function buildResendLimit(email: string): RateLimit {
-  const durationMs = RESEND_AFTER_SECONDS * 1000;
-  return { key: ['signInResend', email], maxCount: 1, window: { type: 'sliding', durationMs } };
-}
-
-function buildHourlyLimit(email: string): RateLimit {
-  const durationMs = 3_600_000;
-  return { key: ['signInHourly', email], maxCount: MAX_CODES_PER_HOUR, window: { type: 'sliding', durationMs } };
+async function releaseSendLimits(dependencies: Dependencies, limits: SendLimit[], entryId: string): Promise<void> {
+  await Promise.all(limits.map((limit) => releaseRateLimit(dependencies, limit, entryId)));
 }
