@@ -11,6 +11,7 @@ import {
   type Request,
 } from 'firebase-functions/https';
 import type { z } from 'zod';
+import { findBodyFault } from './bodyFault';
 import { describeIssue } from './describeIssue';
 import { logError } from './logError';
 
@@ -30,9 +31,8 @@ const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
 } satisfies Partial<Record<CallableErrorCode, FunctionsErrorCode>>;
 
 const DEFAULT_MAX_REQUEST_BYTES = 4096;
-const TYPE_KEY_PATTERN = /"@type"\s*:/;
 
-/** Returns a callable function that checks the raw body, runs `handleRequest`, and sends what it throws as a refusal. */
+/** Returns a callable function that checks the body, runs `handleRequest`, and sends what it throws as a refusal. */
 export function defineCallable(
   options: CallableOptions,
   handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>,
@@ -47,9 +47,9 @@ export function defineCallable(
   });
 
   async function handleHttpRequest(request: Request, response: Response): Promise<void> {
-    const bodyFault = findBodyFault(request.rawBody, maxRequestBytes);
-    if (!bodyFault) return callable(request, response);
-    const error = convertToHttpsError(createRefusal('invalidRequest', bodyFault));
+    const requestFault = findRequestFault(request, maxRequestBytes);
+    if (!requestFault) return callable(request, response);
+    const error = convertToHttpsError(createRefusal('invalidRequest', requestFault));
     response.status(error.httpErrorCode.status).json({ error });
   }
 
@@ -81,13 +81,13 @@ export function requireCuratorId(request: CallableRequest<unknown>): string {
 }
 
 /** `rawBody` is undefined in a request without a body, such as a CORS preflight. */
-function findBodyFault(rawBody: Buffer | undefined, maxRequestBytes: number): string | null {
+function findRequestFault({ rawBody, body }: Request, maxRequestBytes: number): string | null {
   if (!rawBody) return null;
   if (rawBody.length > maxRequestBytes) {
     return `Request must be at most ${maxRequestBytes} bytes, received ${rawBody.length}`;
   }
-  // The SDK answers an unknown `@type` with HTTP 500, and logs the request's data.
-  return TYPE_KEY_PATTERN.test(rawBody.toString()) ? 'data: must have no "@type" key' : null;
+  // The SDK refuses a binary body by its content type, so its bytes need no check.
+  return Buffer.isBuffer(body) ? null : findBodyFault(body);
 }
 
 /** Logs `error` when it is not a refusal. */
