@@ -65,12 +65,14 @@ test('a suggested product opens a sale that is ready to save', async ({ page, op
   await expect(page.getByText(/^Venda de .* salva$/)).toBeVisible();
 });
 
-test("the weekly summary has the week's amounts", async ({ page, openApp }) => {
+test("the weekly summary has the week's amounts, then who bought what", async ({ page, openApp }) => {
   await openApp(buildAccount('Ana'), { path: '/profile' });
 
   await page.getByRole('button', { name: 'Resumo da semana' }).click();
 
-  await expect(page.getByRole('textbox', { name: 'Mensagem' })).toHaveValue(/R\$\s[\d.]+,\d\d/);
+  await expect(page.getByRole('textbox', { name: 'Mensagem' })).toHaveValue(
+    /R\$\s[\d.]+,\d\d a receber\.\n\n\S+ levou /,
+  );
 });
 
 test('acceptance 10: with the assistant off, a customer has no "Mensagem IA" and no request is made', async ({

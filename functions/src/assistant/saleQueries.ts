@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { Period } from '@freguesia/domain/calendarDate';
 import { COLLECTION_SCHEMAS } from '@freguesia/domain/documents/collections';
 import { saleSchema, type Sale } from '@freguesia/domain/documents/sale';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
@@ -13,6 +14,14 @@ export async function readAllSales(accountReference: DocumentReference): Promise
     if (sale) sales.push(sale);
   }
   return sales;
+}
+
+export async function readPeriodSales(accountReference: DocumentReference, period: Period): Promise<Sale[]> {
+  const { docs } = await buildSalesQuery(accountReference)
+    .where('date', '>=', period.startDate)
+    .where('date', '<=', period.endDate)
+    .get();
+  return docs.flatMap((snapshot) => parseSale(snapshot) ?? []);
 }
 
 /**

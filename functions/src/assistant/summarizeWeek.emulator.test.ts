@@ -1,41 +1,49 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { countFirestoreReads } from '@freguesia/dev/testing/countFirestoreReads';
 import {
   createCustomerFixture,
   createOpeningBalanceFixture,
   createSaleFixture,
   createTombstoneFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
+import { formatWeeklyFigures } from '@freguesia/domain/sales/weeklyFigures';
 import { createAssistantFixture, WEEKLY_REQUEST } from './tests/assistantFixture';
-import { formatWeeklyFigures } from './weeklyFigures';
 
-test("assist weekly returns the figures of São Paulo's week, then the model's paragraph", async (context) => {
+/** The request of app 1.0.0. */
+const WEEKLY_REQUEST_WITH_FIGURES = { kind: 'weekly' };
+
+test("assist weekly without omitFigures returns the figures of São Paulo's week, then the model's paragraph", async (context) => {
   const sale = createSaleFixture({ date: '2027-01-06' });
   const { callAssist } = await createAssistantFixture(context, {
     sales: [sale, createTombstoneFixture({ id: 'sale-2' })],
   });
 
-  assert.deepEqual(await callAssist(WEEKLY_REQUEST, { completeChat: async () => 'Ana levou um hidratante.' }), {
-    kind: 'weekly',
-    text: `${formatWeeklyFigures([sale], '2027-01-12')}\n\nAna levou um hidratante.`,
-  });
+  assert.deepEqual(
+    await callAssist(WEEKLY_REQUEST_WITH_FIGURES, { completeChat: async () => 'Ana levou um hidratante.' }),
+    {
+      kind: 'weekly',
+      text: `${formatWeeklyFigures([sale], '2027-01-12')}\n\nAna levou um hidratante.`,
+    },
+  );
 });
 
 test('assist weekly makes no model request for a week without sales', async (context) => {
   const sales = [createSaleFixture({ date: '2027-01-05' }), createOpeningBalanceFixture()];
   const { callAssist, requestBodies } = await createAssistantFixture(context, { sales });
 
-  assert.match((await callAssist(WEEKLY_REQUEST)).text, /^Você não anotou vendas/);
+  assert.equal((await callAssist(WEEKLY_REQUEST)).text, '');
+  assert.match((await callAssist(WEEKLY_REQUEST_WITH_FIGURES)).text, /^Você não anotou vendas/);
   assert.deepEqual(requestBodies, []);
 });
 
-test('assist weekly totals the balances of all sales, however old', async (context) => {
+test('assist weekly without omitFigures totals the balances of all sales, however old', async (context) => {
   const sales = Array.from({ length: 201 }, (_, index) =>
     createSaleFixture({ id: `sale-${index}`, date: '2026-06-01' }),
   );
   const { callAssist } = await createAssistantFixture(context, { sales });
 
-  assert.match((await callAssist(WEEKLY_REQUEST)).text, /20\.100,00 a receber/);
+  assert.match((await callAssist(WEEKLY_REQUEST_WITH_FIGURES)).text, /20\.100,00 a receber/);
 });
 
 test("assist weekly lists a merged customer's sales under the remaining customer", async (context) => {
@@ -60,4 +68,25 @@ test('assist weekly sends at most 20 customers', async (context) => {
   await callAssist(WEEKLY_REQUEST);
 
   assert.equal(getPromptData().customers.length, 20);
+});
+
+test("assist weekly with omitFigures returns only the model's paragraph", async (context) => {
+  const { callAssist } = await createAssistantFixture(context);
+
+  const { text } = await callAssist(WEEKLY_REQUEST, { completeChat: async () => 'Ana levou um hidratante.' });
+
+  assert.equal(text, 'Ana levou um hidratante.');
+});
+
+test("assist weekly with omitFigures reads only the sales of São Paulo's last seven days", async (context) => {
+  async function countReads(dates) {
+    const sales = dates.map((date) => createSaleFixture({ id: date, date }));
+    const { callAssist } = await createAssistantFixture(context, { sales });
+    return countFirestoreReads(() => callAssist(WEEKLY_REQUEST));
+  }
+
+  const oneSaleReadCount = await countReads(['2027-01-09']);
+
+  assert.equal(await countReads(['2027-01-05', '2027-01-09', '2027-01-13']), oneSaleReadCount);
+  assert.equal(await countReads(['2027-01-06', '2027-01-09', '2027-01-12']), oneSaleReadCount + 2);
 });

@@ -1,6 +1,8 @@
 import { groupBy, sumBy } from '@freguesia/domain/arrays';
 import { isInPeriod } from '@freguesia/domain/calendarDate';
 import type { Sale } from '@freguesia/domain/documents/sale';
+import { joinParagraphs } from '@freguesia/domain/paragraphs';
+import { formatWeeklyFigures, getWeekPeriod } from '@freguesia/domain/sales/weeklyFigures';
 import { getFirstName } from '@freguesia/domain/text';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
@@ -9,8 +11,7 @@ import { WEEKLY_INSTRUCTIONS } from './instructions';
 import { validateReplyText } from './modelReply';
 import type { PurchasedItem } from './promptData';
 import { redactProductName } from './redactProductName';
-import { readAllSales } from './saleQueries';
-import { formatWeeklyFigures, getWeekPeriod } from './weeklyFigures';
+import { readAllSales, readPeriodSales } from './saleQueries';
 
 const MAX_BUYER_COUNT = 20;
 const MAX_PRODUCTS_PER_BUYER = 10;
@@ -21,24 +22,33 @@ interface Buyer {
   sales: Sale[];
 }
 
-/** Returns the figures of the last seven days and, if they had sales, the model's account of who bought what. */
-export async function summarizeWeek(context: AssistantContext): Promise<string> {
-  const { account, accountReference, today } = context;
-  // Balances and payment dates cannot be queried, so the totals need every sale.
-  const sales = await readAllSales(accountReference);
-  const figuresText = formatWeeklyFigures(sales, today);
-
+/** Returns the figures of the last seven days, unless `omitFigures`, then the model's account of who bought what. */
+export async function summarizeWeek(
+  context: AssistantContext,
+  { omitFigures }: { omitFigures?: boolean },
+): Promise<string> {
+  const { accountReference, today } = context;
   const week = getWeekPeriod(today);
-  const weekSales = sales.filter((sale) => sale.kind === 'sale' && isInPeriod(sale.date, week));
-  if (weekSales.length === 0) return figuresText;
+  if (omitFigures) return describePurchases(context, await readPeriodSales(accountReference, week));
 
-  const buyers = await listTopBuyers(accountReference, weekSales);
+  // Balances and payment dates cannot be queried, so the figures need every sale.
+  const sales = await readAllSales(accountReference);
+  const weekSales = sales.filter((sale) => isInPeriod(sale.date, week));
+  return joinParagraphs([formatWeeklyFigures(sales, today), await describePurchases(context, weekSales)]);
+}
+
+/** Returns the model's paragraph, or '' without a model call when nothing was sold. */
+async function describePurchases(context: AssistantContext, sales: readonly Sale[]): Promise<string> {
+  const productSales = sales.filter((sale) => sale.kind === 'sale');
+  if (productSales.length === 0) return '';
+
+  const buyers = await listTopBuyers(context.accountReference, productSales);
   const customers = buyers.map((buyer) => ({
     firstName: getFirstName(buyer.name),
-    purchases: listPurchasedItems(buyer.sales, [buyer.name, account.displayName]),
+    purchases: listPurchasedItems(buyer.sales, [buyer.name, context.account.displayName]),
   }));
   const reply = await context.promptModel(WEEKLY_INSTRUCTIONS, { kind: 'weekly', customers });
-  return `${figuresText}\n\n${validateReplyText(reply)}`;
+  return validateReplyText(reply);
 }
 
 /** Groups `sales` by customer, following merges, and returns those who spent most first. */

@@ -1,11 +1,13 @@
 import { toCalendarDate } from '@freguesia/domain/calendarDate';
 import { formatShortDate } from '@freguesia/domain/dateFormat';
+import { formatWeeklyFigures } from '@freguesia/domain/sales/weeklyFigures';
 import type { ReactElement } from 'react';
 import { buildAccountWrite } from '../../lib/account/accountWrites';
-import { useRequireConnection, useSyncState } from '../../lib/account/syncHooks';
+import { useCollection, useRequireConnection, useSyncState } from '../../lib/account/syncHooks';
 import { useSaveMutation } from '../../lib/account/useSaveMutation';
 import { selectActiveConsentAt } from '../../lib/assistant/useIsAssistantEnabled';
 import { useSheets } from '../../lib/overlays/sheetContext';
+import { listLiveDocuments } from '../../lib/selectors/liveDocuments';
 import { useToday } from '../../lib/useToday';
 import { RowGroup } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
@@ -20,6 +22,7 @@ const WEEKLY_SUMMARY_TITLE = 'Resumo da semana';
 export function AssistantSettings(): ReactElement {
   const consentAt = useSyncState(selectActiveConsentAt);
   const hasUnsentWrites = useSyncState((state) => state.unsentMutations.length > 0);
+  const saleDocuments = useCollection('sales');
   const { openSheet } = useSheets();
   const requireConnection = useRequireConnection();
   const saveMutation = useSaveMutation();
@@ -33,13 +36,19 @@ export function AssistantSettings(): ReactElement {
   }
 
   function openWeeklySummary(): void {
+    const sales = listLiveDocuments(saleDocuments);
     openSheet(
-      <AssistantTextSheet title={WEEKLY_SUMMARY_TITLE} request={{ kind: 'weekly' }} recipient={null}>
+      <AssistantTextSheet
+        title={WEEKLY_SUMMARY_TITLE}
+        request={{ kind: 'weekly', omitFigures: true }}
+        recipient={null}
+        introduction={formatWeeklyFigures(sales, today)}
+      >
         {hasUnsentWrites && (
           <Notice
             tone="warning"
             icon="upload-cloud"
-            message="O que ainda não foi enviado deste celular fica fora do resumo."
+            message="O que ainda não foi enviado deste celular entra nos valores, mas não em quem comprou o quê."
           />
         )}
       </AssistantTextSheet>,

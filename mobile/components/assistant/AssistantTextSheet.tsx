@@ -1,9 +1,12 @@
 import type { CallableRequest } from '@freguesia/domain/callableApi';
 import type { Customer } from '@freguesia/domain/documents/customer';
+import { joinParagraphs } from '@freguesia/domain/paragraphs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAssistant } from '../../lib/assistant/useAssistant';
 import { useRequestOnMount } from '../../lib/useRequestOnMount';
+import { useSharing } from '../../lib/useSharing';
 import { MessageEditor } from '../messages/MessageSheet';
+import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { AssistantFailure } from './AssistantFailure';
 import { AssistantLoading } from './AssistantLoading';
@@ -11,18 +14,27 @@ import { AssistantLoading } from './AssistantLoading';
 interface AssistantTextSheetProps {
   title: string;
   request: CallableRequest<'assist'> & { kind: 'message' | 'weekly' };
-  /** Null lets her pick the chat in WhatsApp. */
+  /** Null lets her pick the chat in WhatsApp, or copy the text. */
   recipient: Customer | null;
+  /** Goes before the assistant's reply, in the same editable text. */
+  introduction?: string;
   /** Goes under the text. */
   children?: ReactNode;
 }
 
 /** Asks the assistant for a text, and shows it ready to edit and send. */
-export function AssistantTextSheet({ title, request, recipient, children }: AssistantTextSheetProps): ReactElement {
+export function AssistantTextSheet({
+  title,
+  request,
+  recipient,
+  introduction = '',
+  children,
+}: AssistantTextSheetProps): ReactElement {
   const requestAssistance = useAssistant();
+  const { copyText } = useSharing();
   const { result, retry } = useRequestOnMount(() => requestAssistance(request));
   const [editedText, setEditedText] = useState<string | null>(null);
-  const text = result && 'text' in result ? (editedText ?? result.text) : null;
+  const text = result && 'text' in result ? (editedText ?? joinParagraphs([introduction, result.text])) : null;
 
   if (result && 'errorCode' in result) {
     return (
@@ -42,6 +54,15 @@ export function AssistantTextSheet({ title, request, recipient, children }: Assi
         <MessageEditor recipient={recipient} text={text} onChangeText={setEditedText}>
           {children}
         </MessageEditor>
+      )}
+      {text !== null && recipient === null && (
+        <Button
+          variant="secondary"
+          icon="copy"
+          label="Copiar texto"
+          disabled={text.trim() === ''}
+          onPress={() => copyText(text, 'Texto copiado')}
+        />
       )}
     </Sheet>
   );

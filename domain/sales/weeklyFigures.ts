@@ -1,13 +1,9 @@
-import { addDays, type CalendarDate, type Period } from '@freguesia/domain/calendarDate';
-import type { Sale } from '@freguesia/domain/documents/sale';
-import { formatMoney } from '@freguesia/domain/money';
-import {
-  calculatePeriodTotals,
-  calculateToReceiveCents,
-  listReceivables,
-  type PeriodTotals,
-} from '@freguesia/domain/sales/ledgerTotals';
-import { formatCount } from '@freguesia/domain/text';
+import { addDays, type CalendarDate, type Period } from '../calendarDate';
+import type { Sale } from '../documents/sale';
+import { formatMoney } from '../money';
+import { joinParagraphs } from '../paragraphs';
+import { formatCount } from '../text';
+import { calculatePeriodTotals, calculateToReceiveCents, listReceivables, type PeriodTotals } from './ledgerTotals';
 
 /** Returns the seven days that end on `endDate`, so that a whole week is always compared with a whole week. */
 export function getWeekPeriod(endDate: CalendarDate): Period {
@@ -20,7 +16,7 @@ export function formatWeeklyFigures(sales: readonly Sale[], today: CalendarDate)
   const previousTotals = calculatePeriodTotals(sales, getWeekPeriod(addDays(today, -7)));
   const salesParagraph = `${formatSales(totals)} ${formatComparison(totals, previousTotals)}`;
   const paymentsParagraph = formatPayments(totals.receivedCents, calculateToReceiveCents(listReceivables(sales)));
-  return `${salesParagraph}\n\n${paymentsParagraph}`;
+  return joinParagraphs([salesParagraph, paymentsParagraph]);
 }
 
 function formatSales({ saleCount, soldCents, profitCents }: PeriodTotals): string {

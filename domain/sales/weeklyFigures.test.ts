@@ -5,7 +5,7 @@ import {
   createPaymentFixture,
   createSaleFixture,
   createSaleLineFixture,
-} from '@freguesia/domain/fixtures/documentFixtures';
+} from '../fixtures/documentFixtures';
 import { formatWeeklyFigures } from './weeklyFigures';
 
 const TODAY = '2027-01-12';
