@@ -1,5 +1,8 @@
 // Everything about an account that the model provider receives.
 
+/** The `productName` of a product whose own name is not sent. */
+export const UNNAMED_PRODUCT = 'Produto';
+
 export interface PurchasedItem {
   productName: string;
   quantity: number;

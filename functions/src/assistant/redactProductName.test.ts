@@ -21,11 +21,15 @@ const EXPECTED_NAMES = {
 };
 
 for (const [name, expectedName] of Object.entries(EXPECTED_NAMES)) {
-  test(`redactProductName returns "${expectedName}" for the free-text line "${name}"`, () => {
-    assert.equal(redactProductName({ productRef: null, name }, PERSON_NAMES), expectedName);
+  test(`redactProductName returns "${expectedName}" for the own product "${name}"`, () => {
+    assert.equal(redactProductName({ productRef: 'own-1', name }, PERSON_NAMES), expectedName);
   });
 }
 
 test("redactProductName keeps a network product's word that is also a surname", () => {
   assert.equal(redactProductName({ productRef: 'aurora_1', name: 'Sabonete Rosa' }, PERSON_NAMES), 'Sabonete Rosa');
+});
+
+test('redactProductName returns no word of a free-text line', () => {
+  assert.equal(redactProductName({ productRef: null, name: 'Kit para Joana Pereira' }, PERSON_NAMES), 'Produto');
 });

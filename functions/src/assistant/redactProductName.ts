@@ -1,6 +1,7 @@
 import { getProductNetworkId } from '@freguesia/domain/documents/catalog';
 import { collapseWhitespace, normalizeSearchText } from '@freguesia/domain/text';
 import { CREDIT_WORD_PATTERN, MONEY_PATTERN } from './modelReply';
+import { UNNAMED_PRODUCT } from './promptData';
 
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 const NAME_PARTICLE_PATTERN = /^(d[aeo]s?|.)$/;
@@ -24,7 +25,10 @@ export function redactProductName(
   { productRef, name }: { productRef: string | null; name: string },
   personNames: readonly string[],
 ): string {
-  const isNetworkProduct = productRef !== null && getProductNetworkId(productRef) !== null;
+  // A free-text line can hold anyone's surname or a note, which no pattern can tell from a product's name.
+  if (productRef === null) return UNNAMED_PRODUCT;
+
+  const isNetworkProduct = getProductNetworkId(productRef) !== null;
   const surnames = isNetworkProduct ? [] : personNames.flatMap(listSurnames);
 
   let redactedName = name;
@@ -32,7 +36,7 @@ export function redactProductName(
   redactedName = redactedName.replace(WORD_PATTERN, (word) =>
     surnames.includes(normalizeSearchText(word)) ? ' ' : word,
   );
-  return /\p{L}/u.test(redactedName) ? collapseWhitespace(redactedName) : 'Produto';
+  return /\p{L}/u.test(redactedName) ? collapseWhitespace(redactedName) : UNNAMED_PRODUCT;
 }
 
 function listSurnames(personName: string): string[] {
