@@ -3,6 +3,7 @@ import type { Customer } from '@freguesia/domain/documents/customer';
 import { joinParagraphs } from '@freguesia/domain/paragraphs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAssistant } from '../../lib/assistant/useAssistant';
+import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import { useRequestOnMount } from '../../lib/useRequestOnMount';
 import { useSharing } from '../../lib/useSharing';
 import { MessageEditor } from '../messages/MessageSheet';
@@ -31,10 +32,15 @@ export function AssistantTextSheet({
   children,
 }: AssistantTextSheetProps): ReactElement {
   const requestAssistance = useAssistant();
+  const { closeSheet } = useCurrentSheet();
   const { copyText } = useSharing();
   const { result, retry } = useRequestOnMount(() => requestAssistance(request));
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = result && 'text' in result ? (editedText ?? joinParagraphs([introduction, result.text])) : null;
+
+  async function copyAndClose(textToCopy: string): Promise<void> {
+    if (await copyText(textToCopy, 'Texto copiado')) closeSheet();
+  }
 
   if (result && 'errorCode' in result) {
     return (
@@ -61,7 +67,7 @@ export function AssistantTextSheet({
           icon="copy"
           label="Copiar texto"
           disabled={text.trim() === ''}
-          onPress={() => copyText(text, 'Texto copiado')}
+          onPress={() => copyAndClose(text)}
         />
       )}
     </Sheet>
