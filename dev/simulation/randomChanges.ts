@@ -127,10 +127,10 @@ function listPaymentChoices({ random, collections, createId }: ChangeContext): W
     return buildMarkPaidChange(CUSTOMER_NAME, receivable, { paymentId: createId(), paidDate: TODAY });
   }
 
-  /** The amount can cover several sales of the customer. */
+  /** The amount can cover several sales, but is mostly small: only a payment that fits twice can be doubled. */
   function receivePayment({ sale }: Receivable): Change {
     const customerReceivables = listReceivables(selectCustomerSales(collections, sale.customerId));
-    const amountCents = random.nextInteger(1, calculateToReceiveCents(customerReceivables));
+    const amountCents = 1 + Math.floor(random.nextFloat() ** 2 * calculateToReceiveCents(customerReceivables));
     const payment = { paymentId: createId(), amountCents, paidDate: TODAY, method: 'pix' } as const;
     return buildReceivePaymentChange(CUSTOMER_NAME, customerReceivables, payment);
   }
@@ -150,7 +150,7 @@ function listPaymentChoices({ random, collections, createId }: ChangeContext): W
 
   return [
     buildChoice(random, 8, receivables, markPaid),
-    buildChoice(random, 8, receivables, receivePayment),
+    buildChoice(random, 12, receivables, receivePayment),
     buildChoice(random, 2, paidInstalments, unmarkPaid),
     buildChoice(random, 2, payments, removePayment),
     buildChoice(random, 1, payments, editPayment),

@@ -34,7 +34,7 @@ test('runMemorySimulation repeats the same run for the same seed', async () => {
 test('runMemorySimulation finds a doubled payment without the appliedMutations check', async () => {
   const violations: string[] = [];
 
-  for (let seed = 1; seed <= 20; seed++) {
+  for (let seed = 1; seed <= 50; seed++) {
     violations.push(...(await runMemorySimulation(seed, removeAppliedMutationsCheck)).violations);
   }
 
