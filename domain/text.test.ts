@@ -3,16 +3,15 @@ import { test } from 'node:test';
 import {
   collapseWhitespace,
   compareText,
+  filterBySearchText,
   formatCount,
   formatGreeting,
   formatInteger,
   formatList,
   getFirstName,
   getInitials,
-  matchesSearchTerms,
   normalizeSearchText,
   slugifyText,
-  splitSearchTerms,
 } from './text';
 
 for (const [formatInput, input, expected] of [
@@ -48,8 +47,8 @@ for (const [query, expected] of [
   ['', true],
   ['ana lima', false],
 ]) {
-  test(`matchesSearchTerms returns ${expected} for the query "${query}"`, () => {
-    assert.equal(matchesSearchTerms('ana beatriz souza', splitSearchTerms(query)), expected);
+  test(`filterBySearchText ${expected ? 'keeps' : 'omits'} a full name for the query "${query}"`, () => {
+    assert.equal(filterBySearchText([{ searchText: 'ana beatriz souza' }], query).length, expected ? 1 : 0);
   });
 }
 

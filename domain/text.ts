@@ -25,12 +25,14 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/** Returns whether `searchText`, already normalized, contains every term, in any order. */
-export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
-  for (const term of terms) {
-    if (!searchText.includes(term)) return false;
-  }
-  return true;
+/** Returns the `entries` whose `searchText`, already normalized, contains every word of `query`, in any order. */
+export function filterBySearchText<Entry extends { searchText: string }>(
+  entries: readonly Entry[],
+  query: string,
+): readonly Entry[] {
+  let matches = entries;
+  for (const term of splitSearchTerms(query)) matches = matches.filter((entry) => entry.searchText.includes(term));
+  return matches;
 }
 
 /** Compares by code unit, for precomputed keys and dates. `localeCompare` is very slow on Hermes. */

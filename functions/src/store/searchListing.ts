@@ -1,5 +1,5 @@
 import { MAX_PRODUCT_NAME_LENGTH } from '@freguesia/domain/limits';
-import { collapseWhitespace, matchesSearchTerms, splitSearchTerms } from '@freguesia/domain/text';
+import { collapseWhitespace, filterBySearchText } from '@freguesia/domain/text';
 import type { ProductQuery, ProductResults, StoreProduct } from '@freguesia/web/storeApi';
 import { QUERY_PARAMETERS } from '@freguesia/web/storePaths';
 import { getCategoryKey, type Listing } from './listing';
@@ -19,12 +19,11 @@ export function parseProductQuery(parameters: URLSearchParams): ProductQuery {
 
 /** An old link still shows products: an unknown category is ignored, and the page number is clamped. */
 export function searchListing(listing: Listing, query: ProductQuery): ProductResults {
-  const terms = splitSearchTerms(query.searchText);
   const { categories } = listing;
   const categoryKey = getCategoryKey(query.category ?? '');
   const category = categories.find((candidate) => getCategoryKey(candidate) === categoryKey) ?? null;
-  const matches = listing.entries.filter(
-    ({ product, searchText }) => (!category || product.category === category) && matchesSearchTerms(searchText, terms),
+  const matches = filterBySearchText(listing.entries, query.searchText).filter(
+    ({ product }) => !category || product.category === category,
   );
 
   const pageCount = Math.max(1, Math.ceil(matches.length / PAGE_SIZE));

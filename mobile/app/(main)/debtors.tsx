@@ -34,7 +34,7 @@ export default function DebtorsScreen(): ReactElement {
           <>
             <ScreenTitle title="Quem me deve" subtitle={hasDebtors ? describeDebtors(debtors) : undefined} />
             <SyncBanner />
-            {hasDebtors && <ReceivablesForecast debtors={debtors} />}
+            {hasDebtors && <ReceivablesForecast />}
           </>
         }
         emptyState={

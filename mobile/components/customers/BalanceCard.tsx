@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDatePhrase } from '../../lib/ledger/instalmentLabels';
 import { useSheets } from '../../lib/overlays/sheetContext';
-import type { CustomerBalance } from '../../lib/selectors/saleSelectors';
+import type { CustomerBalance } from '../../lib/selectors/totalSelectors';
 import { spacing } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
 import { ReceivePaymentSheet } from '../ledger/ReceivePaymentSheet';

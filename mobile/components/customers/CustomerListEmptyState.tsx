@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { INACTIVE_DAY_COUNT, type CustomerListOptions } from '../../lib/customers/customerList';
+import { INACTIVE_DAY_COUNT } from '../../lib/customers/customerFilters';
+import type { CustomerListOptions } from '../../lib/customers/customerList';
 import { routes } from '../../lib/routes';
 import { Button } from '../ui/Button';
 import { EmptyState, NoResultsState } from '../ui/EmptyState';

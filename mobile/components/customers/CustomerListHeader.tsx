@@ -1,13 +1,8 @@
 import { formatCount, formatInteger } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import {
-  INACTIVE_DAY_COUNT,
-  type CustomerFilter,
-  type CustomerListOptions,
-  type CustomerSort,
-  type EntriesByFilter,
-} from '../../lib/customers/customerList';
+import { INACTIVE_DAY_COUNT, type CustomerCounts, type CustomerFilter } from '../../lib/customers/customerFilters';
+import type { CustomerListOptions, CustomerSort } from '../../lib/customers/customerList';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { routes } from '../../lib/routes';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -18,11 +13,11 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { ScreenTitle } from '../ui/ScreenTitle';
 import { SearchField } from '../ui/SearchField';
 
-const FILTER_OPTIONS: (Option<CustomerFilter> & { hasCount?: boolean })[] = [
+const FILTER_OPTIONS: Option<CustomerFilter>[] = [
   { value: 'all', label: 'Todas' },
-  { value: 'owing', label: 'Devendo', hasCount: true },
-  { value: 'repurchase', label: 'Repor', hasCount: true },
-  { value: 'birthday', label: 'Aniversariantes', hasCount: true },
+  { value: 'owing', label: 'Devendo' },
+  { value: 'repurchase', label: 'Repor' },
+  { value: 'birthday', label: 'Aniversariantes' },
   { value: 'inactive', label: `Sem comprar há ${INACTIVE_DAY_COUNT} dias` },
 ];
 
@@ -33,18 +28,17 @@ const SORT_OPTIONS: Option<CustomerSort>[] = [
 ];
 
 interface CustomerListHeaderProps {
-  entriesByFilter: EntriesByFilter;
+  counts: CustomerCounts;
   options: CustomerListOptions;
   onChange(changes: Partial<CustomerListOptions>): void;
 }
 
-export function CustomerListHeader({ entriesByFilter, options, onChange }: CustomerListHeaderProps): ReactElement {
+export function CustomerListHeader({ counts, options, onChange }: CustomerListHeaderProps): ReactElement {
   const { openSheet } = useSheets();
-  const customerCount = entriesByFilter.all.length;
-  const hasCustomers = customerCount > 0;
-  const filterOptions = FILTER_OPTIONS.map(({ value, label, hasCount }) => {
-    const matchCount = entriesByFilter[value].length;
-    return { value, label: hasCount && matchCount > 0 ? `${label} ${formatInteger(matchCount)}` : label };
+  const hasCustomers = counts.all > 0;
+  const filterOptions = FILTER_OPTIONS.map(({ value, label }) => {
+    const matchCount = value === 'all' || value === 'inactive' ? 0 : counts[value];
+    return { value, label: matchCount > 0 ? `${label} ${formatInteger(matchCount)}` : label };
   });
 
   function openSortOptions(): void {
@@ -62,7 +56,7 @@ export function CustomerListHeader({ entriesByFilter, options, onChange }: Custo
     <>
       <ScreenTitle
         title="Clientes"
-        subtitle={hasCustomers ? formatCount(customerCount, 'cliente', 'clientes') : undefined}
+        subtitle={hasCustomers ? formatCount(counts.all, 'cliente', 'clientes') : undefined}
         action={
           <>
             {hasCustomers && (

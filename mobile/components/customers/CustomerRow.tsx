@@ -1,8 +1,12 @@
+import type { Customer } from '@freguesia/domain/documents/customer';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useCustomerSales } from '../../lib/account/dataHooks';
+import { useIsDueForRepurchase } from '../../lib/customers/customerHooks';
 import { describeListEntry } from '../../lib/customers/customerLabels';
-import type { CustomerListEntry, CustomerListOptions } from '../../lib/customers/customerList';
+import type { CustomerListOptions } from '../../lib/customers/customerList';
 import { routes } from '../../lib/routes';
+import { selectCustomerBalance, type CustomerBalance } from '../../lib/selectors/totalSelectors';
 import { useToday } from '../../lib/useToday';
 import { SyncMark } from '../sync/SyncMark';
 import { Avatar } from '../ui/Avatar';
@@ -11,12 +15,12 @@ import { ListRow } from '../ui/ListRow';
 import { MoneyText } from '../ui/MoneyText';
 
 interface CustomerRowProps {
-  entry: CustomerListEntry;
+  customer: Customer;
   options: CustomerListOptions;
 }
 
 /** Returns undefined when she has no status, which leaves the row's chevron. */
-function renderStatus({ balance, isDueForRepurchase }: CustomerListEntry): ReactElement | undefined {
+function renderStatus(balance: CustomerBalance, isDueForRepurchase: boolean): ReactElement | undefined {
   if (balance.toReceiveCents > 0) {
     return (
       <>
@@ -28,17 +32,19 @@ function renderStatus({ balance, isDueForRepurchase }: CustomerListEntry): React
   return isDueForRepurchase ? <Badge label="Hora de repor" tone="warning" /> : undefined;
 }
 
-export function CustomerRow({ entry, options }: CustomerRowProps): ReactElement {
+export function CustomerRow({ customer, options }: CustomerRowProps): ReactElement {
   const today = useToday();
-  const { id, name } = entry.customer;
+  const { id, name } = customer;
+  const sales = useCustomerSales(id);
+  const isDueForRepurchase = useIsDueForRepurchase(id);
 
   return (
     <ListRow
       title={name}
       titleMark={<SyncMark collection="customers" documentId={id} />}
-      subtitle={describeListEntry(entry, options, today)}
+      subtitle={describeListEntry(customer, sales, options, today)}
       leading={<Avatar id={id} name={name} />}
-      trailing={renderStatus(entry)}
+      trailing={renderStatus(selectCustomerBalance(sales, today), isDueForRepurchase)}
       onPress={() => router.navigate(routes.customer(id))}
     />
   );

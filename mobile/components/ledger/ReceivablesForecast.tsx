@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectMonthlyDues, type Debtors } from '../../lib/ledger/debtors';
-import { useMonthTotals } from '../../lib/ledger/ledgerHooks';
+import { useMonthlyDues, useMonthTotals } from '../../lib/ledger/ledgerHooks';
 import { formatMonthTitle } from '../../lib/ledger/periodLabels';
 import { spacing } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
@@ -14,11 +13,10 @@ import { ProgressBar } from '../ui/ProgressBar';
 const COLLAPSED_MONTH_COUNT = 3;
 
 /** Everything unpaid, split into what is overdue and what falls due in each coming month. */
-export function ReceivablesForecast({ debtors }: { debtors: Debtors }): ReactElement {
-  const today = useToday();
-  const { toReceiveCents, overdueCents } = useMonthTotals(today);
+export function ReceivablesForecast(): ReactElement {
+  const { toReceiveCents, overdueCents } = useMonthTotals(useToday());
   const [isExpanded, setIsExpanded] = useState(false);
-  const monthlyDues = selectMonthlyDues(debtors, today);
+  const monthlyDues = useMonthlyDues();
   const visibleDues = isExpanded ? monthlyDues : monthlyDues.slice(0, COLLAPSED_MONTH_COUNT);
 
   return (

@@ -3,12 +3,13 @@ import { formatMoney } from '@freguesia/domain/money';
 import { formatCount } from '@freguesia/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useCollection } from '../../lib/account/syncHooks';
 import { describeDebtors } from '../../lib/ledger/debtors';
-import { useDebtors, useMonthTotals, useSalesByCustomer } from '../../lib/ledger/ledgerHooks';
+import { useDebtors, useHasSales, useMonthTotals } from '../../lib/ledger/ledgerHooks';
 import { formatMonthLabel, formatMonthTitle } from '../../lib/ledger/periodLabels';
-import { listActiveMonths } from '../../lib/ledger/salesList';
 import { useSheets } from '../../lib/overlays/sheetContext';
 import { routes } from '../../lib/routes';
+import { listActiveMonths } from '../../lib/selectors/monthSelectors';
 import { useToday } from '../../lib/useToday';
 import { SyncBanner } from '../sync/SyncBanner';
 import { Button } from '../ui/Button';
@@ -27,14 +28,15 @@ interface SalesSummaryProps {
 /** The Sales tab's title, month picker, totals and link to the debtors. */
 export function SalesSummary({ monthDate, onChangeMonth }: SalesSummaryProps): ReactElement {
   const { saleCount, receivedCents, toReceiveCents, profitCents } = useMonthTotals(monthDate);
-  const salesByCustomer = useSalesByCustomer();
+  const sales = useCollection('sales');
+  const hasSales = useHasSales();
   const debtors = useDebtors();
   const { openSheet } = useSheets();
   const today = useToday();
   const monthLabel = formatMonthLabel(monthDate, today);
 
   function openMonthPicker(): void {
-    const options = listActiveMonths(salesByCustomer, today).map((date) => ({
+    const options = listActiveMonths(sales, today).map((date) => ({
       value: date,
       label: formatMonthTitle(date),
     }));
@@ -72,7 +74,7 @@ export function SalesSummary({ monthDate, onChangeMonth }: SalesSummaryProps): R
           { label: 'Lucro', value: formatMoney(profitCents), color: profitCents < 0 ? 'danger' : 'text' },
         ]}
       />
-      {salesByCustomer.size > 0 && (
+      {hasSales && (
         <RowGroup>
           <ListRow
             title="Quem me deve"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useCustomer, useCustomerSales } from '../../lib/account/dataHooks';
 import type { SaleForm } from '../../lib/saleForm/useSaleForm';
 import { getCustomerName } from '../../lib/selectors/customerSelectors';
-import { selectCustomerBalance } from '../../lib/selectors/saleSelectors';
+import { selectCustomerBalance } from '../../lib/selectors/totalSelectors';
 import { useToday } from '../../lib/useToday';
 import { Avatar } from '../ui/Avatar';
 import { IconCircle } from '../ui/IconCircle';

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { routes } from '../../lib/routes';
-import type { MonthTotals } from '../../lib/selectors/saleSelectors';
+import type { MonthTotals } from '../../lib/selectors/totalSelectors';
 import { colors, sizes, spacing } from '../../lib/theme';
 import { useToday } from '../../lib/useToday';
 import { AppText } from '../ui/AppText';

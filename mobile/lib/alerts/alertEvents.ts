@@ -10,7 +10,8 @@ import { routes } from '../routes';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { findCustomer, selectCustomers } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectCustomerBalance, selectSalesByCustomer } from '../selectors/saleSelectors';
+import { selectSalesByCustomer } from '../selectors/saleSelectors';
+import { selectCustomerBalance } from '../selectors/totalSelectors';
 
 export type AlertKind = 'birthday' | 'instalmentToday' | 'instalmentTomorrow' | 'repurchase';
 
@@ -78,7 +79,7 @@ export function* iterateAlertEvents(
     }
   }
   if (toggles.repurchaseAlertsEnabled) {
-    for (const state of selectRepurchaseStates(collections, catalog, today))
+    for (const state of selectRepurchaseStates(collections, catalog, today).values())
       yield* listRepurchaseEvents(state, startDate);
   }
 }

@@ -8,7 +8,7 @@ import { selectLatestPurchases } from '../repurchase/purchaseSelectors';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { findLiveDocument } from '../selectors/liveDocuments';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer, type SalesByCustomer } from '../selectors/saleSelectors';
+import { selectSalesByCustomer, type SaleGroups } from '../selectors/saleSelectors';
 
 export interface ProductBuyer {
   customer: Customer;
@@ -19,7 +19,7 @@ export interface ProductBuyer {
 }
 
 /** Does not depend on the catalog, so that a change to the product does not scan the sales again. */
-const countPurchasesByCustomer = memoizeSelector((salesByCustomer: SalesByCustomer, productRef: string) => {
+const countPurchasesByCustomer = memoizeSelector((salesByCustomer: SaleGroups, productRef: string) => {
   const purchaseCounts = new Map<string, number>();
   salesByCustomer.forEach((sales, customerId) => {
     const purchaseCount = sales.filter((sale) => sale.lines.some((line) => line.productRef === productRef)).length;

@@ -1,5 +1,5 @@
 import type { CatalogProduct } from '@freguesia/domain/catalogProduct';
-import { compareText, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
+import { compareText, filterBySearchText, normalizeSearchText } from '@freguesia/domain/text';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 
@@ -39,10 +39,7 @@ export const selectSearchIndex = memoizeSelector((catalog: Catalog): readonly Se
 });
 
 export function searchEntries(entries: readonly SearchEntry[], query: string): readonly CatalogProduct[] {
-  // Without a JIT, one pass for each term is about twice as fast as `matchesSearchTerms` on each entry.
-  let matches = entries;
-  for (const term of splitSearchTerms(query)) matches = matches.filter((entry) => entry.searchText.includes(term));
-  return matches.map((entry) => entry.product);
+  return filterBySearchText(entries, query).map((entry) => entry.product);
 }
 
 /** Returns the products whose name, code or brand has every word of `query`, sorted by name. */

@@ -3,15 +3,33 @@ import { parsePhone } from '@freguesia/domain/phone';
 import { useMemo } from 'react';
 import { useCatalog } from '../account/dataHooks';
 import { useSyncState } from '../account/syncHooks';
+import { selectRepurchaseStates } from '../repurchase/purchaseSelectors';
 import { useToday } from '../useToday';
-import { selectEntriesByFilter, type EntriesByFilter } from './customerList';
+import { countCustomersByFilter, selectCustomersDueForRepurchase, type CustomerCounts } from './customerFilters';
+import { listCustomerGroups, type CustomerListOptions, type ListGroup } from './customerList';
 import { buildCustomerProfile, type CustomerProfile } from './customerProfile';
+import type { IndexedCustomer } from './customerSearch';
 import { findOtherPhoneOwner } from './duplicateCustomers';
 
-export function useEntriesByFilter(): EntriesByFilter {
-  // Selected while rendering, so that the tab computes nothing while it is frozen in the background.
+export function useCustomerCounts(): CustomerCounts {
   const collections = useSyncState((state) => state.collections);
-  return selectEntriesByFilter(collections, useCatalog(), useToday());
+  return countCustomersByFilter(collections, useCatalog(), useToday());
+}
+
+export function useCustomerGroups(options: CustomerListOptions): ListGroup<IndexedCustomer>[] {
+  const collections = useSyncState((state) => state.collections);
+  const catalog = useCatalog();
+  const today = useToday();
+  return useMemo(
+    () => listCustomerGroups(collections, catalog, today, options),
+    [collections, catalog, today, options],
+  );
+}
+
+export function useIsDueForRepurchase(customerId: string): boolean {
+  const collections = useSyncState((state) => state.collections);
+  const states = selectRepurchaseStates(collections, useCatalog(), useToday());
+  return selectCustomersDueForRepurchase(states).has(customerId);
 }
 
 export function useCustomerProfile(customerId: string): CustomerProfile | null {

@@ -1,10 +1,14 @@
 import { calculateAgeInYear, getBirthdayDate, type Birthday } from '@freguesia/domain/birthday';
 import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import { formatDayAndMonth, formatRelativeDate } from '@freguesia/domain/dateFormat';
+import type { Customer } from '@freguesia/domain/documents/customer';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { formatCount } from '@freguesia/domain/text';
-import type { CustomerListEntry, CustomerListOptions } from './customerList';
+import { findLastPurchaseDate } from '../selectors/saleSelectors';
+import type { CustomerListOptions } from './customerList';
 import { describeSearchMatch } from './customerSearch';
+import { selectCustomerTotals } from './customerTotals';
 
 /** "8 de mar", "8 de mar de 1985", or null without a birthday. */
 export function formatBirthday({ birthDay, birthMonth, birthYear }: Birthday): string | null {
@@ -26,14 +30,16 @@ export function describeBirthday(birthday: Birthday, today: CalendarDate): strin
 
 /** Returns a row's second line: her last purchase, unless the search, filter or sort is about something else. */
 export function describeListEntry(
-  { customer, lastPurchaseDate, boughtCents }: CustomerListEntry,
+  customer: Customer,
+  customerSales: readonly Sale[],
   { filter, sort, query }: CustomerListOptions,
   today: CalendarDate,
 ): string {
   const matchText = describeSearchMatch(customer, query);
   if (matchText) return matchText;
   if (filter === 'birthday') return `Aniversário em ${formatBirthday({ ...customer, birthYear: null })}`;
-  if (lastPurchaseDate === null) return 'Ainda não comprou';
-  if (sort === 'totalBought') return `Já comprou ${formatMoney(boughtCents)}`;
+  const lastPurchaseDate = findLastPurchaseDate(customerSales);
+  if (!lastPurchaseDate) return 'Ainda não comprou';
+  if (sort === 'totalBought') return `Já comprou ${formatMoney(selectCustomerTotals(customerSales).soldCents)}`;
   return `Comprou ${formatRelativeDate(lastPurchaseDate, today)}`;
 }

@@ -6,7 +6,8 @@ import {
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPastSaleFixture, createStateFixture, TODAY } from '../repurchase/repurchaseFixtures';
-import { listCustomerGroups, selectEntriesByFilter, type CustomerListOptions } from './customerList';
+import { countCustomersByFilter } from './customerFilters';
+import { listCustomerGroups, type CustomerListOptions } from './customerList';
 
 const PAID = { payments: [createPaymentFixture()] };
 const { collections, catalog } = createStateFixture({
@@ -28,8 +29,7 @@ const { collections, catalog } = createStateFixture({
 });
 
 function listGroups(options: Partial<CustomerListOptions>) {
-  const entriesByFilter = selectEntriesByFilter(collections, catalog, TODAY);
-  return listCustomerGroups(entriesByFilter, { filter: 'all', sort: 'name', query: '', ...options });
+  return listCustomerGroups(collections, catalog, TODAY, { filter: 'all', sort: 'name', query: '', ...options });
 }
 
 function listIds(options: Partial<CustomerListOptions>) {
@@ -69,4 +69,13 @@ test('listCustomerGroups sorts by total bought, then by name', () => {
 
 test('listCustomerGroups searches within the filter', () => {
   assert.deepEqual(listIds({ filter: 'owing', query: 'e' }), ['edna']);
+});
+
+test('countCustomersByFilter counts the customers that each filter lists', () => {
+  assert.deepEqual(countCustomersByFilter(collections, catalog, TODAY), {
+    all: 5,
+    owing: 2,
+    repurchase: 1,
+    birthday: 1,
+  });
 });

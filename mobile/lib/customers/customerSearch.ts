@@ -1,6 +1,6 @@
 import type { Customer, CustomerFields } from '@freguesia/domain/documents/customer';
 import { formatPhone, parsePhone } from '@freguesia/domain/phone';
-import { compareText, matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
+import { compareText, filterBySearchText, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
 import { selectCustomers, type CustomerCollection } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 
@@ -54,12 +54,12 @@ export function getPhoneDigits(query: string): string | null {
 export function filterByQuery<Entry extends Pick<SearchKeys, 'searchText'>>(
   entries: readonly Entry[],
   query: string,
-): Entry[] {
-  const terms = splitSearchTerms(query);
+): readonly Entry[] {
+  const wordMatches = filterBySearchText(entries, query);
   const phoneDigits = getPhoneDigits(query);
-  return entries.filter(
-    ({ searchText }) => matchesSearchTerms(searchText, terms) || (phoneDigits && searchText.includes(phoneDigits)),
-  );
+  if (!phoneDigits) return wordMatches;
+  const wordMatchSet = new Set(wordMatches);
+  return entries.filter((entry) => wordMatchSet.has(entry) || entry.searchText.includes(phoneDigits));
 }
 
 /** Sorted by name. */

@@ -17,7 +17,8 @@ import { formatInstalmentOrdinal, INSTALMENT_STATUS_LABELS } from '../ledger/ins
 import { METHOD_LABELS, SALE_KIND_NOUNS } from '../ledger/saleLabels';
 import { findCustomer, getCustomerName } from '../selectors/customerSelectors';
 import { listLiveDocuments } from '../selectors/liveDocuments';
-import { compareSalesNewestFirst, selectCustomerBalance, selectCustomerSales } from '../selectors/saleSelectors';
+import { compareSalesNewestFirst, selectCustomerSales } from '../selectors/saleSelectors';
+import { selectCustomerBalance } from '../selectors/totalSelectors';
 import type { CsvRow } from './formatCsv';
 
 const SALE_KEY_HEADERS = ['Nº da venda', 'Data', 'Cliente'];

@@ -7,8 +7,8 @@ import {
   createPaymentFixture,
   createSaleFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
-import { selectCustomerBalance } from '../selectors/saleSelectors';
-import { describeDebtorBalance, selectDebtors, selectMonthlyDues, type Debtor } from './debtors';
+import { selectCustomerBalance } from '../selectors/totalSelectors';
+import { describeDebtorBalance, selectDebtors, type Debtor } from './debtors';
 
 const TODAY = '2027-01-12';
 
@@ -38,20 +38,6 @@ test('selectDebtors omits a customer whose sales are paid', () => {
     overdue: [],
     onTime: [],
   });
-});
-
-test('selectMonthlyDues omits an overdue instalment', () => {
-  assert.deepEqual(selectMonthlyDues(listDebtors([createDebt('ana', 300, '2027-01-05')]), TODAY), []);
-});
-
-test('selectMonthlyDues sums each coming month', () => {
-  const debtors = listDebtors([createDebt('ana', 200, '2027-02-05', 2), createDebt('bia', 40, TODAY, 2)]);
-
-  assert.deepEqual(selectMonthlyDues(debtors, TODAY), [
-    { monthDate: '2027-01-01', amountCents: 20 },
-    { monthDate: '2027-02-01', amountCents: 120 },
-    { monthDate: '2027-03-01', amountCents: 100 },
-  ]);
 });
 
 test('describeDebtorBalance sums several overdue instalments', () => {

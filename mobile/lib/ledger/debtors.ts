@@ -1,16 +1,13 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents } from '@freguesia/domain/sales/ledgerTotals';
 import { getInstalmentStatus } from '@freguesia/domain/sales/saleBalance';
 import { compareText, formatCount, formatInteger } from '@freguesia/domain/text';
+import { createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import {
-  selectCustomerBalance,
-  selectSalesByCustomer,
-  type CustomerBalance,
-  type SaleCollections,
-  type SalesByCustomer,
-} from '../selectors/saleSelectors';
+import { selectSalesByCustomer, type SaleCollections } from '../selectors/saleSelectors';
+import { selectCustomerBalance, type CustomerBalance } from '../selectors/totalSelectors';
 import { describeDueDate } from './saleLabels';
 
 export interface Debtor {
@@ -24,42 +21,23 @@ export interface Debtors {
   onTime: Debtor[];
 }
 
-interface MonthlyDue {
-  /** The first date of the month. */
-  monthDate: CalendarDate;
-  amountCents: number;
-}
-
-const listDebtors = memoizeSelector((salesByCustomer: SalesByCustomer, today: CalendarDate): Debtors => {
-  const debtors: Debtor[] = [];
-  salesByCustomer.forEach((customerSales, customerId) => {
+const sortDebtors = createSortedListSelector(
+  (customerSales: readonly Sale[], customerId, today: CalendarDate): Debtor[] => {
     const balance = selectCustomerBalance(customerSales, today);
-    if (balance.toReceiveCents > 0) debtors.push({ customerId, balance });
-  });
-  debtors.sort((left, right) => right.balance.toReceiveCents - left.balance.toReceiveCents);
-  return {
-    overdue: debtors.filter(({ balance }) => balance.overdueCents > 0),
-    onTime: debtors.filter(({ balance }) => balance.overdueCents === 0),
-  };
-});
+    return balance.toReceiveCents > 0 ? [{ customerId, balance }] : [];
+  },
+  (left, right) =>
+    right.balance.toReceiveCents - left.balance.toReceiveCents || compareText(left.customerId, right.customerId),
+);
+
+const partitionDebtors = memoizeSelector((debtors: readonly Debtor[]): Debtors => ({
+  overdue: debtors.filter(({ balance }) => balance.overdueCents > 0),
+  onTime: debtors.filter(({ balance }) => balance.overdueCents === 0),
+}));
 
 export function selectDebtors(collections: SaleCollections, today: CalendarDate): Debtors {
-  return listDebtors(selectSalesByCustomer(collections), today);
+  return partitionDebtors(sortDebtors(selectSalesByCustomer(collections), today));
 }
-
-/** Returns what falls due from `today` on, by month, earliest first. */
-export const selectMonthlyDues = memoizeSelector(({ overdue, onTime }: Debtors, today: CalendarDate): MonthlyDue[] => {
-  const centsByMonth = new Map<string, number>();
-  for (const { balance } of [...overdue, ...onTime]) {
-    for (const { instalment } of balance.receivables) {
-      if (getInstalmentStatus(instalment, today) === 'overdue') continue;
-      const month = instalment.dueDate.slice(0, 7);
-      centsByMonth.set(month, (centsByMonth.get(month) ?? 0) + instalment.balanceCents);
-    }
-  }
-  const monthlyDues = Array.from(centsByMonth, ([month, amountCents]) => ({ monthDate: `${month}-01`, amountCents }));
-  return monthlyDues.sort((left, right) => compareText(left.monthDate, right.monthDate));
-});
 
 /** "14 clientes · 3 em atraso". */
 export function describeDebtors({ overdue, onTime }: Debtors): string {

@@ -7,8 +7,7 @@ import {
   createSaleFixture,
   createTombstoneFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
-import { listActiveMonths, listSalesByDay, type SalesFilter } from './salesList';
+import { listSalesByDay, type SalesFilter } from './salesList';
 
 const collections = createCollectionsFixture({
   customers: [
@@ -56,12 +55,6 @@ test('listSalesByDay finds the sales of a deleted customer as "Cliente removida"
   assert.deepEqual(listSaleIds({ query: 'removida' }), [['july-deleted']]);
 });
 
-test('listActiveMonths returns the current month and those with a sale or a payment', () => {
-  assert.deepEqual(listActiveMonths(selectSalesByCustomer(collections), '2027-02-03'), [
-    '2027-02-01',
-    '2027-01-01',
-    '2026-10-01',
-    '2026-08-01',
-    '2026-07-01',
-  ]);
+test('listSalesByDay omits from a month the older sales that were paid in it', () => {
+  assert.deepEqual(listSaleIds({ monthDate: '2026-08-01' }), []);
 });

@@ -1,13 +1,14 @@
-import { groupBy } from '@freguesia/domain/arrays';
-import { getMonthPeriod, getMonthStartDate, isInPeriod, type CalendarDate } from '@freguesia/domain/calendarDate';
-import type { Customer } from '@freguesia/domain/documents/customer';
+import { getMonthPeriod, isInPeriod, type CalendarDate } from '@freguesia/domain/calendarDate';
+import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { ALL_TIME } from '@freguesia/domain/sales/ledgerTotals';
 import { getSaleStatus } from '@freguesia/domain/sales/saleBalance';
-import { compareText, matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '@freguesia/domain/text';
+import { compareText, filterBySearchText, normalizeSearchText } from '@freguesia/domain/text';
 import { findCustomer, getCustomerName } from '../selectors/customerSelectors';
+import { createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer, type SaleCollections, type SalesByCustomer } from '../selectors/saleSelectors';
+import { selectMonthSales } from '../selectors/monthSelectors';
+import { selectSalesByDate, type SaleCollections } from '../selectors/saleSelectors';
 
 export type SaleStatusFilter = 'all' | 'open' | 'paid';
 
@@ -25,53 +26,50 @@ export interface SalesOfDay {
   sales: Sale[];
 }
 
-const selectSearchText = memoizeSelector((customer: Customer) => normalizeSearchText(customer.name));
-
-function matchesCustomer(customer: Customer | null, terms: readonly string[]): boolean {
-  return matchesSearchTerms(customer ? selectSearchText(customer) : normalizeSearchText(getCustomerName(null)), terms);
-}
-
-const filterCustomerSales = memoizeSelector(
-  (customerSales: readonly Sale[], status: SaleStatusFilter, startDate: CalendarDate, endDate: CalendarDate) => {
-    const period = { startDate, endDate };
-    return customerSales.filter(
-      (sale) => isInPeriod(sale.date, period) && (status === 'all' || getSaleStatus(sale) === status),
-    );
-  },
+/** Includes merged customers, under the name that they now show, and deleted ones. */
+const indexCustomerNames = memoizeSelector((customers: Collections['customers']) =>
+  Array.from(customers.keys(), (customerId) => ({
+    customerId,
+    searchText: normalizeSearchText(getCustomerName(findCustomer({ customers }, customerId))),
+  })),
 );
 
-export function coversEveryMonth({ status, query }: SalesFilter): boolean {
-  return status === 'open' || query.trim() !== '';
+const searchCustomerIds = memoizeSelector(
+  (customers: Collections['customers'], query: string): ReadonlySet<string> =>
+    new Set(filterBySearchText(indexCustomerNames(customers), query).map((entry) => entry.customerId)),
+);
+
+const selectMatchingDays = createSortedListSelector(
+  (
+    daySales: readonly Sale[],
+    date,
+    startDate: CalendarDate,
+    endDate: CalendarDate,
+    status: SaleStatusFilter,
+    customerIds: ReadonlySet<string> | null,
+  ): SalesOfDay[] => {
+    if (!isInPeriod(date, { startDate, endDate })) return [];
+    const sales = daySales.filter(
+      (sale) =>
+        (!customerIds || customerIds.has(sale.customerId)) && (status === 'all' || getSaleStatus(sale) === status),
+    );
+    return sales.length > 0 ? [{ date, sales }] : [];
+  },
+  (left, right) => compareText(right.date, left.date),
+);
+
+function isSearching({ query }: SalesFilter): boolean {
+  return query.trim() !== '';
+}
+
+export function coversEveryMonth(filter: SalesFilter): boolean {
+  return filter.status === 'open' || isSearching(filter);
 }
 
 /** Returns the sales and opening balances that match the filter, newest day first. */
-export function listSalesByDay(collections: SaleCollections, filter: SalesFilter): SalesOfDay[] {
-  const { status, monthDate, query } = filter;
-  const terms = splitSearchTerms(query);
-  const { startDate, endDate } = coversEveryMonth(filter) ? ALL_TIME : getMonthPeriod(monthDate);
-
-  const matchingSales: Sale[] = [];
-  selectSalesByCustomer(collections).forEach((customerSales, customerId) => {
-    if (terms.length > 0 && !matchesCustomer(findCustomer(collections, customerId), terms)) return;
-    matchingSales.push(...filterCustomerSales(customerSales, status, startDate, endDate));
-  });
-
-  const salesByDate = groupBy(matchingSales, (sale) => sale.date);
-  return Array.from(salesByDate, ([date, sales]) => ({
-    date,
-    sales: sales.sort((left, right) => right.createdAt - left.createdAt),
-  })).sort((left, right) => compareText(right.date, left.date));
-}
-
-/** Returns the first date of the current month and of each month with a sale or a payment, newest first. */
-export function listActiveMonths(salesByCustomer: SalesByCustomer, today: CalendarDate): CalendarDate[] {
-  const dates = new Set([today]);
-  for (const customerSales of salesByCustomer.values()) {
-    for (const sale of customerSales) {
-      dates.add(sale.date);
-      for (const payment of sale.payments) dates.add(payment.paidDate);
-    }
-  }
-  const monthDates = new Set(Array.from(dates, getMonthStartDate));
-  return Array.from(monthDates).sort().reverse();
+export function listSalesByDay({ sales, customers }: SaleCollections, filter: SalesFilter): readonly SalesOfDay[] {
+  const { startDate, endDate } = coversEveryMonth(filter) ? ALL_TIME : getMonthPeriod(filter.monthDate);
+  const candidateSales = coversEveryMonth(filter) ? sales : selectMonthSales(sales, filter.monthDate);
+  const customerIds = isSearching(filter) ? searchCustomerIds(customers, filter.query) : null;
+  return selectMatchingDays(selectSalesByDate(candidateSales), startDate, endDate, filter.status, customerIds);
 }

@@ -13,6 +13,7 @@ import {
 import { getRepurchaseStatus, type RepurchaseStatus } from '@freguesia/domain/repurchase/repurchaseStatus';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { resolveCustomerId } from '../selectors/customerSelectors';
+import { createDerivedMapSelector } from '../selectors/incrementalSelector';
 import { findLiveDocument } from '../selectors/liveDocuments';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectCustomerSales, selectSalesByCustomer } from '../selectors/saleSelectors';
@@ -79,16 +80,28 @@ const buildRepurchaseState = memoizeSelector(
   },
 );
 
-/** Returns the state of each live customer who has sales. A save recomputes only its own customer's. */
-export const selectRepurchaseStates = memoizeSelector(
-  (collections: Collections, catalog: Catalog, today: CalendarDate): readonly RepurchaseState[] => {
-    const preferencesByCustomer = groupPreferencesByCustomer(collections.repurchasePreferences, collections.customers);
-    const states: RepurchaseState[] = [];
-    selectSalesByCustomer(collections).forEach((sales, customerId) => {
-      const customer = findLiveDocument(collections.customers, customerId);
-      const preferences = preferencesByCustomer.get(customerId) ?? NO_PREFERENCES;
-      if (customer) states.push(buildRepurchaseState(sales, customer, preferences, catalog, today));
-    });
-    return states;
+const deriveRepurchaseStates = createDerivedMapSelector(
+  (
+    sales: readonly Sale[],
+    customerId,
+    customers: Collections['customers'],
+    preferencesByCustomer: ReadonlyMap<string, CustomerPreferences>,
+    catalog: Catalog,
+    today: CalendarDate,
+  ) => {
+    const customer = findLiveDocument(customers, customerId);
+    const preferences = preferencesByCustomer.get(customerId) ?? NO_PREFERENCES;
+    return customer ? buildRepurchaseState(sales, customer, preferences, catalog, today) : undefined;
   },
 );
+
+/** Returns the state of each live customer who has sales, by her id. */
+export function selectRepurchaseStates(
+  collections: Collections,
+  catalog: Catalog,
+  today: CalendarDate,
+): ReadonlyMap<string, RepurchaseState> {
+  const { customers, repurchasePreferences } = collections;
+  const preferencesByCustomer = groupPreferencesByCustomer(repurchasePreferences, customers);
+  return deriveRepurchaseStates(selectSalesByCustomer(collections), customers, preferencesByCustomer, catalog, today);
+}

@@ -9,8 +9,9 @@ import {
 } from '@freguesia/domain/repurchase/repurchaseStatus';
 import { compareText } from '@freguesia/domain/text';
 import type { Catalog } from '../selectors/catalogSelectors';
+import { createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectRepurchaseStates } from './purchaseSelectors';
+import { selectRepurchaseStates, type RepurchaseState } from './purchaseSelectors';
 
 /** One customer's products that have the same status. */
 export interface RepurchaseCard {
@@ -38,21 +39,39 @@ const buildCard = memoizeSelector(
   },
 );
 
+type CardSelector = (states: ReadonlyMap<string, RepurchaseState>, today: CalendarDate) => readonly RepurchaseCard[];
+
+function createCardSelector(status: RepurchaseStatus): CardSelector {
+  return createSortedListSelector(
+    ({ customer, purchasesByStatus }: RepurchaseState, _customerId, today: CalendarDate) => {
+      const purchases = purchasesByStatus.get(status);
+      return purchases ? [buildCard(purchases, customer, status, today)] : [];
+    },
+    (left, right) =>
+      left.distanceDays - right.distanceDays ||
+      compareText(left.customer.name, right.customer.name) ||
+      compareText(left.customer.id, right.customer.id),
+  );
+}
+
+const CARD_SELECTORS: Record<RepurchaseStatus, CardSelector> = {
+  later: createCardSelector('later'),
+  upcoming: createCardSelector('upcoming'),
+  due: createCardSelector('due'),
+  older: createCardSelector('older'),
+  snoozed: createCardSelector('snoozed'),
+  cooldown: createCardSelector('cooldown'),
+  dismissed: createCardSelector('dismissed'),
+};
+
 /** Returns one card for each customer who has a product with `status`, closest to its due date first. */
 export function listRepurchaseCards(
   collections: Collections,
   catalog: Catalog,
   today: CalendarDate,
   status: RepurchaseStatus,
-): RepurchaseCard[] {
-  const cards: RepurchaseCard[] = [];
-  for (const { customer, purchasesByStatus } of selectRepurchaseStates(collections, catalog, today)) {
-    const purchases = purchasesByStatus.get(status);
-    if (purchases) cards.push(buildCard(purchases, customer, status, today));
-  }
-  return cards.sort(
-    (left, right) => left.distanceDays - right.distanceDays || compareText(left.customer.name, right.customer.name),
-  );
+): readonly RepurchaseCard[] {
+  return CARD_SELECTORS[status](selectRepurchaseStates(collections, catalog, today), today);
 }
 
 /** Returns the first day, from `today` on, on which the card has a due product. A snooze counts from it. */

@@ -32,7 +32,7 @@ export interface RepurchaseList {
   attributedRevenueCents: number;
 }
 
-type ListCards = (status: RepurchaseStatus) => RepurchaseCard[];
+type ListCards = (status: RepurchaseStatus) => readonly RepurchaseCard[];
 
 export function buildRepurchaseList(
   collections: Collections,
@@ -41,14 +41,16 @@ export function buildRepurchaseList(
   view: RepurchaseView,
 ): RepurchaseList {
   const listCards: ListCards = (status) => listRepurchaseCards(collections, catalog, today, status);
-  const { countedCards, rows } = buildSegment(view, listCards);
+  const states = [...selectRepurchaseStates(collections, catalog, today).values()];
+  const olderCardCount = states.filter((state) => state.purchasesByStatus.has('older')).length;
+  const { countedCards, rows } = buildSegment(view, listCards, olderCardCount);
   const monthPeriod = getMonthPeriod(today);
   return {
     rows,
     dueCustomerCount: view.segment === 'now' ? countedCards.length : listCards('due').length,
     customerCount: new Set(countedCards.map((card) => card.customer)).size,
     estimatedCents: sumBy(countedCards, (card) => sumBy(card.purchases, estimateRepurchaseCents)),
-    attributedRevenueCents: sumBy(selectRepurchaseStates(collections, catalog, today), ({ sales, preferences }) =>
+    attributedRevenueCents: sumBy(states, ({ sales, preferences }) =>
       calculateAttributedRevenueCents(sales, preferences, monthPeriod),
     ),
   };
@@ -57,11 +59,12 @@ export function buildRepurchaseList(
 function buildSegment(
   { segment, isOlderExpanded }: RepurchaseView,
   listCards: ListCards,
-): { countedCards: RepurchaseCard[]; rows: RepurchaseRow[] } {
+  olderCardCount: number,
+): { countedCards: readonly RepurchaseCard[]; rows: RepurchaseRow[] } {
   switch (segment) {
     case 'now': {
       const countedCards = listCards('due');
-      const olderRows = buildOlderRows(listCards('older'), isOlderExpanded);
+      const olderRows = buildOlderRows(olderCardCount, isOlderExpanded ? listCards('older') : []);
       return { countedCards, rows: [...fillEmptyRows(buildCardRows(countedCards)), ...olderRows] };
     }
     case 'upcoming': {
@@ -89,10 +92,9 @@ function buildGroupRows(title: string, cards: readonly RepurchaseCard[]): Repurc
   return cards.length === 0 ? [] : [{ key: title, type: 'heading', title }, ...buildCardRows(cards)];
 }
 
-function buildOlderRows(cards: readonly RepurchaseCard[], isExpanded: boolean): RepurchaseRow[] {
-  if (cards.length === 0) return [];
-  const toggleRow: RepurchaseRow = { key: 'olderToggle', type: 'olderToggle', cardCount: cards.length };
-  return isExpanded ? [toggleRow, ...buildCardRows(cards)] : [toggleRow];
+function buildOlderRows(cardCount: number, visibleCards: readonly RepurchaseCard[]): RepurchaseRow[] {
+  if (cardCount === 0) return [];
+  return [{ key: 'olderToggle', type: 'olderToggle', cardCount }, ...buildCardRows(visibleCards)];
 }
 
 function fillEmptyRows(rows: RepurchaseRow[]): RepurchaseRow[] {

@@ -9,7 +9,6 @@ import type { Catalog } from '../selectors/catalogSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectCustomerSales } from '../selectors/saleSelectors';
 import { selectLatestPurchases } from './purchaseSelectors';
-import { listRepurchaseCards } from './repurchaseCards';
 
 /** What one customer's history says about one product. */
 export interface ProductUsage extends LatestPurchase {
@@ -78,9 +77,3 @@ export function findNextRepurchaseDate(
   const currentPurchases = purchases.filter((purchase) => getRepurchaseStatus(purchase, today) !== 'older');
   return (currentPurchases.length > 0 ? currentPurchases : purchases).map(getDueDate).sort()[0] ?? null;
 }
-
-/** Returns the customers on the "Agora" list. */
-export const selectDueCustomerIds = memoizeSelector(
-  (collections: Collections, catalog: Catalog, today: CalendarDate): ReadonlySet<string> =>
-    new Set(listRepurchaseCards(collections, catalog, today, 'due').map((card) => card.customer.id)),
-);

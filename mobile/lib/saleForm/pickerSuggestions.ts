@@ -9,7 +9,7 @@ import {
   compareSalesNewestFirst,
   selectCustomerSales,
   selectSalesByCustomer,
-  type SalesByCustomer,
+  type SaleGroups,
 } from '../selectors/saleSelectors';
 
 const SUGGESTION_COUNT = 5;
@@ -17,7 +17,7 @@ const SUGGESTION_COUNT = 5;
 const SAMPLED_CUSTOMER_COUNT = 50;
 
 /** Returns the latest sale of each of the latest customers, newest first. */
-const selectLatestSales = memoizeSelector((salesByCustomer: SalesByCustomer) =>
+const selectLatestSales = memoizeSelector((salesByCustomer: SaleGroups) =>
   Array.from(salesByCustomer.values())
     .flatMap((sales) => sales.slice(0, 1))
     .sort(compareSalesNewestFirst)

@@ -1,6 +1,7 @@
-import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
+import { createDerivedMapSelector } from './incrementalSelector';
 import { findLiveDocument, listLiveDocuments } from './liveDocuments';
 import { memoizeSelector } from './memoizeSelector';
 
@@ -21,6 +22,11 @@ export function resolveCustomerId({ customers }: CustomerCollection, customerId:
   }
   return currentId;
 }
+
+/** Returns the tombstones that `resolveCustomerId` follows. The map keeps its identity until the next merge. */
+export const selectMergedCustomers = createDerivedMapSelector((document: StoredDocument<'customers'>) =>
+  isTombstone(document) && document.mergedIntoCustomerId ? document : undefined,
+);
 
 /** Follows merges. Returns null for a deleted or unknown customer. */
 export function findCustomer(collections: CustomerCollection, customerId: string): Customer | null {

@@ -1,13 +1,14 @@
 import { getErrorCode } from '@freguesia/domain/codedError';
 import type { CollectionName, Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Write } from '@freguesia/domain/writes/write';
+import { patchMap } from '../patchedMap';
 import { COLLECTION_NAMES, mapCollectionNames, type DocumentCache } from './documentCache';
 import { isJsonEqual } from './jsonEquality';
 import { buildKeyPath } from './mutationDependencies';
 import type { ApplyWrite } from './syncContext';
 import type { QueuedMutation } from './syncState';
 
-type DocumentMaps = Record<CollectionName, Map<string, StoredDocument>>;
+type DocumentMaps = Record<CollectionName, ReadonlyMap<string, StoredDocument>>;
 
 interface WriteResult {
   collection: CollectionName;
@@ -63,7 +64,7 @@ export function createOverlay(cache: DocumentCache, applyWrite: ApplyWrite): Ove
   }
 
   function replayMutations(mutations: readonly QueuedMutation[]): DocumentMaps {
-    const writtenMaps: DocumentMaps = mapCollectionNames(() => new Map());
+    const writtenMaps = mapCollectionNames(() => new Map<string, StoredDocument>());
     const queueIndexes = new Map<string | undefined, number>(mutations.map(({ id }, index) => [id, index]));
     const getDocument = ({ collection, documentId }: Write): StoredDocument | undefined =>
       writtenMaps[collection].get(documentId) ?? cache.collections[collection].getEntry(documentId)?.document;
@@ -86,18 +87,15 @@ export function createOverlay(cache: DocumentCache, applyWrite: ApplyWrite): Ove
 
   function updateMap(name: CollectionName, writtenDocuments: ReadonlyMap<string, StoredDocument>): void {
     const previousMap = getLatestMaps()[name];
-    let nextMap: typeof previousMap | undefined;
+    const patch = new Map<string, StoredDocument | undefined>();
     writtenDocuments.forEach((_, id) => staleIds[name].add(id));
     for (const id of staleIds[name]) {
       const document = writtenDocuments.get(id) ?? cache.collections[name].getEntry(id)?.document;
-      if (isJsonEqual(previousMap.get(id), document)) continue;
-      nextMap ??= new Map(previousMap);
-      if (document) nextMap.set(id, document);
-      else nextMap.delete(id);
+      if (!isJsonEqual(previousMap.get(id), document)) patch.set(id, document);
     }
     // A written document is checked again next time, since its mutation may have left the queue.
     staleIds[name] = new Set(writtenDocuments.keys());
-    if (nextMap) latestMaps = { ...getLatestMaps(), [name]: nextMap };
+    if (patch.size > 0) latestMaps = { ...getLatestMaps(), [name]: patchMap(previousMap, patch) };
   }
 
   return {

@@ -3,7 +3,8 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import { routes } from '../routes';
 import { countStoreProducts, type Catalog } from '../selectors/catalogSelectors';
 import { selectCustomers } from '../selectors/customerSelectors';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
+import { createDerivedMapSelector } from '../selectors/incrementalSelector';
+import { findLastPurchaseDate, selectSalesByCustomer } from '../selectors/saleSelectors';
 
 interface SetupStep {
   title: string;
@@ -11,12 +12,13 @@ interface SetupStep {
   isDone: boolean;
 }
 
+const selectLastPurchaseDates = createDerivedMapSelector(findLastPurchaseDate);
+
 /** Returns no steps once all are done or the checklist is dismissed. */
 export function listSetupSteps(account: Account, collections: Collections, catalog: Catalog): SetupStep[] {
   if (account.setupChecklistDismissed) return [];
 
-  const salesByCustomer = Array.from(selectSalesByCustomer(collections).values());
-  const hasSale = salesByCustomer.some((sales) => sales.some((sale) => sale.kind === 'sale'));
+  const hasSale = selectLastPurchaseDates(selectSalesByCustomer(collections)).size > 0;
   const hasCustomer = selectCustomers(collections).length > 0;
   const steps = [
     { title: 'Cadastrar sua chave Pix', route: routes.pixDetails, isDone: account.pixKey !== null },

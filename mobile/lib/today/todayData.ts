@@ -3,21 +3,18 @@ import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendar
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import type { Order } from '@freguesia/domain/documents/order';
+import type { Sale } from '@freguesia/domain/documents/sale';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
 import { compareText } from '@freguesia/domain/text';
-import { selectRepurchaseStates } from '../repurchase/purchaseSelectors';
+import { selectRepurchaseStates, type RepurchaseState } from '../repurchase/purchaseSelectors';
 import { listRepurchaseCards, type RepurchaseCard } from '../repurchase/repurchaseCards';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { selectCustomers } from '../selectors/customerSelectors';
+import { createDerivedMapSelector, createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectOrders } from '../selectors/orderSelectors';
-import {
-  calculateMonthTotals,
-  selectCustomerBalance,
-  selectSalesByCustomer,
-  type MonthTotals,
-  type SalesByCustomer,
-} from '../selectors/saleSelectors';
+import { selectSalesByCustomer } from '../selectors/saleSelectors';
+import { calculateMonthTotals, selectCustomerBalance, type MonthTotals } from '../selectors/totalSelectors';
 
 export interface BirthdayEntry {
   customer: Customer;
@@ -43,34 +40,29 @@ const listBirthdays = memoizeSelector((customers: readonly Customer[], today: Ca
     .map((customer) => ({ customer, age: calculateAgeInYear(customer, year) }));
 });
 
-function listReceivablesDueByToday(salesByCustomer: SalesByCustomer, today: CalendarDate): Receivable[] {
-  const receivables: Receivable[] = [];
-  for (const customerSales of salesByCustomer.values()) {
-    for (const receivable of selectCustomerBalance(customerSales, today).receivables) {
-      if (receivable.instalment.dueDate > today) break;
-      receivables.push(receivable);
-    }
-  }
-  return receivables.sort(
-    (left, right) =>
-      compareText(right.instalment.dueDate, left.instalment.dueDate) || left.sale.createdAt - right.sale.createdAt,
-  );
-}
+const selectReceivablesDueByToday = createSortedListSelector(
+  (customerSales: readonly Sale[], _customerId, today: CalendarDate) =>
+    selectCustomerBalance(customerSales, today).receivables.filter(({ instalment }) => instalment.dueDate <= today),
+  (left, right) =>
+    compareText(right.instalment.dueDate, left.instalment.dueDate) ||
+    left.sale.createdAt - right.sale.createdAt ||
+    compareText(left.sale.id, right.sale.id) ||
+    left.instalment.instalmentNumber - right.instalment.instalmentNumber,
+);
+
+const selectStatesWithReminders = createDerivedMapSelector((state: RepurchaseState) =>
+  state.purchasesByStatus.size > 0 ? state : undefined,
+);
 
 export const selectTodayData = memoizeSelector(
-  (collections: Collections, catalog: Catalog, today: CalendarDate): TodayData => {
-    const salesByCustomer = selectSalesByCustomer(collections);
-    return {
-      totals: calculateMonthTotals(salesByCustomer, today, today),
-      newOrders: selectOrders(collections, 'new'),
-      birthdays: listBirthdays(selectCustomers(collections), today),
-      dueReceivables: listReceivablesDueByToday(salesByCustomer, today),
-      repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
-      hasReminders: selectRepurchaseStates(collections, catalog, today).some(
-        (state) => state.purchasesByStatus.size > 0,
-      ),
-    };
-  },
+  (collections: Collections, catalog: Catalog, today: CalendarDate): TodayData => ({
+    totals: calculateMonthTotals(collections, today, today),
+    newOrders: selectOrders(collections, 'new'),
+    birthdays: listBirthdays(selectCustomers(collections), today),
+    dueReceivables: selectReceivablesDueByToday(selectSalesByCustomer(collections), today),
+    repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
+    hasReminders: selectStatesWithReminders(selectRepurchaseStates(collections, catalog, today)).size > 0,
+  }),
 );
 
 export function hasPendingItems({ newOrders, birthdays, dueReceivables, repurchaseCards }: TodayData): boolean {

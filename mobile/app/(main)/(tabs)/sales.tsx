@@ -8,7 +8,7 @@ import { SalesSummary } from '../../../components/ledger/SalesSummary';
 import { AppText } from '../../../components/ui/AppText';
 import { GroupedList } from '../../../components/ui/GroupedList';
 import { ScreenLayout } from '../../../components/ui/ScreenLayout';
-import { useSalesByCustomer, useSalesByDay } from '../../../lib/ledger/ledgerHooks';
+import { useHasSales, useSalesByDay } from '../../../lib/ledger/ledgerHooks';
 import { formatDayHeading } from '../../../lib/ledger/periodLabels';
 import { coversEveryMonth, type SaleStatusFilter } from '../../../lib/ledger/salesList';
 import { useToday } from '../../../lib/useToday';
@@ -19,7 +19,7 @@ export default function SalesScreen(): ReactElement {
   const monthDate = calendarDateSchema.safeParse(useLocalSearchParams().monthDate).data ?? today;
   const [query, setQuery] = useState<string | null>(null);
   const filter = { status, monthDate, query: query ?? '' };
-  const hasSales = useSalesByCustomer().size > 0;
+  const hasSales = useHasSales();
   const days = useSalesByDay(filter);
   const groups = useMemo(
     () => days.map(({ date, sales }) => ({ title: formatDayHeading(date, today), items: sales })),
