@@ -13,7 +13,9 @@ service cloud.firestore {
     }
 
     match /accounts/{accountId} {
-      allow get: if isOwner();
+      // A deleted account holds only its status and its public slug. Her other phones, which the deletion signs out,
+      // read it to learn that they must clear their storage.
+      allow get: if isOwner() || resource.data.status == 'deleted';
       allow update: if isOwner() && resource.data.status == 'active'
         && hasSyncFields(request.resource.data) && isProfileUpdate(request.resource.data);
 

@@ -153,6 +153,38 @@ describe('session', () => {
     expect(screen.getByText('Sua conta foi excluída.')).toBeOnTheScreen();
     expect(await app.services.storage.getAllKeys()).toEqual([]);
   });
+
+  test('says that her notes are kept after an involuntary sign-out', async () => {
+    const app = await renderApp({ scenario: 'empty' });
+
+    await app.applyChange(() => app.services.auth.signOut());
+
+    expect(screen.getByText(/O que você anotou está guardado/)).toBeOnTheScreen();
+  });
+
+  test('reports the deletion once a phone that was signed out while offline reconnects', async () => {
+    const app = await renderApp({ scenario: 'empty' });
+    await app.setOnline(false);
+    await setAccountStatus(app, 'deleted');
+    await app.applyChange(() => app.services.auth.signOut());
+
+    await app.setOnline(true);
+
+    expect(screen.getByText('Sua conta foi excluída.')).toBeOnTheScreen();
+  });
+
+  test('clears at the next start the cache and queue of an account deleted after an involuntary sign-out', async () => {
+    const app = await renderApp({ route: '/networks' });
+    await app.setOnline(false);
+    await saveDiscount('35');
+    await app.applyChange(() => app.services.auth.signOut());
+    await app.setOnline(true);
+    await setAccountStatus(app, 'deleted');
+
+    await app.restartApp('/');
+
+    expect(await app.services.storage.getAllKeys()).toEqual([]);
+  });
 });
 
 describe('sync status', () => {
@@ -181,6 +213,38 @@ describe('sync status', () => {
 
     expect(screen.getByText(/Não foi possível salvar no celular/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Seu desconto')).toHaveDisplayValue('35');
+  });
+
+  test('warns when full storage keeps a pulled change out of the cache', async () => {
+    const app = await renderApp({ route: '/networks' });
+    app.setFailing('storage', true);
+
+    await app.applyChange(() => app.server.writeDocument(app.accountId, 'networkLinks', 'aurora', { discountPct: 35 }));
+
+    expect(screen.getByText(/O celular está sem espaço/)).toBeOnTheScreen();
+  });
+
+  test('asks for a connection instead of showing partial totals when a shard is corrupt', async () => {
+    const app = await renderApp();
+    const { storage } = app.services;
+    await app.setOnline(false);
+    const shardKey = (await storage.getAllKeys()).find((key) => key.includes('/cache/sales/'));
+    await storage.setItem(shardKey, '[{"id":');
+
+    await app.restartApp();
+
+    expect(screen.getByText('Precisa de conexão')).toBeOnTheScreen();
+  });
+
+  test('counts the writes that wait for a suspended account', async () => {
+    const app = await renderApp({ route: '/networks' });
+    await app.setOnline(false);
+    await saveDiscount('35');
+    await setAccountStatus(app, 'suspended');
+
+    await app.setOnline(true);
+
+    expect(screen.getByText('1 alteração fica neste celular até a conta voltar.')).toBeOnTheScreen();
   });
 
   test('retries a failed write', async () => {

@@ -3,7 +3,9 @@ import { applyWrite } from '@freguesia/domain/writes/applyWrite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MediaStore, Services, Unsubscribe } from '../services';
 import { createAccountSync } from '../sync/createAccountSync';
+import { listStoredAccountIds } from '../sync/storageKeys';
 import type { AccountSync } from '../sync/syncState';
+import { removeAccountIfDeleted } from './deletedAccounts';
 
 const ACCOUNT_ID_STORAGE_KEY = 'session/accountId';
 
@@ -76,11 +78,30 @@ export function createSession(services: SessionServices): Session {
     ]);
   }
 
-  function handleAuthChange(accountId: string | null): void {
-    if (accountId === null) return void closeAccount('sessionExpired');
-    openAccount(accountId);
-    // If this write fails, the next start waits for `auth` instead.
-    storage.setItem(ACCOUNT_ID_STORAGE_KEY, accountId).catch(() => undefined);
+  /** Checks each account that an involuntary sign-out left in storage. If this fails, the next start checks again. */
+  async function removeDeletedAccounts(previousAccountId: string | undefined): Promise<void> {
+    const storedAccountIds = await listStoredAccountIds(storage).catch(() => []);
+    const signedOutAccountIds = storedAccountIds.filter((id) => id !== store.getState().signedInAccount?.accountId);
+    await Promise.allSettled(
+      signedOutAccountIds.map(async (accountId) => {
+        if (!(await removeAccountIfDeleted(services, accountId))) return;
+        if (accountId === previousAccountId && store.getState().signOutReason === 'sessionExpired') {
+          store.setState({ signOutReason: 'accountDeleted' });
+        }
+      }),
+    );
+  }
+
+  async function handleAuthChange(accountId: string | null): Promise<void> {
+    const previousAccountId = store.getState().signedInAccount?.accountId;
+    if (accountId === null) {
+      await closeAccount('sessionExpired');
+    } else {
+      openAccount(accountId);
+      // If this write fails, the next start waits for `auth` instead.
+      storage.setItem(ACCOUNT_ID_STORAGE_KEY, accountId).catch(() => undefined);
+    }
+    await removeDeletedAccounts(previousAccountId);
   }
 
   // `auth` can stay pending for a minute on a stalled network, so the stored account id opens the cache first.
