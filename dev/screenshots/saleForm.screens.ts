@@ -38,6 +38,14 @@ test('pickers and payment', async ({ app, page }) => {
   await app.capture('sale-form/date');
 });
 
+test('new customer with an existing phone', async ({ app, page }) => {
+  await app.open('/sales/new');
+  await page.getByRole('button', { name: 'Nova cliente' }).click();
+  await page.getByRole('textbox', { name: 'Nome', exact: true }).fill('Lia Souza');
+  await page.getByRole('textbox', { name: 'Telefone (opcional)' }).fill('11 90000-0142');
+  await app.capture('sale-form/new-customer-existing-phone');
+});
+
 test('empty account', async ({ app, page }) => {
   await app.open('/sales/new', { scenario: 'empty' });
   await app.capture('sale-form/customer-picker-empty');

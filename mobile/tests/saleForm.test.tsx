@@ -1,7 +1,7 @@
 import { createPaymentFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
-import { renderAccount } from './support/singleCustomerAccount';
+import { CUSTOMER, renderAccount } from './support/singleCustomerAccount';
 import { fillField, pressControl } from './support/userActions';
 
 const ORDER_ID = 'order-renata-farias';
@@ -10,17 +10,37 @@ function listSales(app) {
   return app.server.listDocuments(app.accountId, 'sales');
 }
 
+async function addCustomLine() {
+  await pressControl(/Outro produto/);
+  await fillField('Produto', 'Kit de presente');
+  await fillField('Preço de cada', '100');
+  await pressControl('Adicionar à venda');
+}
+
 /** Fills a sale of R$ 100,00 to a new customer, with a line that is in no catalog. */
 async function fillCustomSale() {
   const app = await renderApp({ route: '/sales/new', scenario: 'empty' });
   await pressControl('Nova cliente');
   await fillField('Nome', 'Lia Duarte');
   await pressControl('Continuar');
-  await pressControl(/Outro produto/);
-  await fillField('Produto', 'Kit de presente');
-  await fillField('Preço de cada', '100');
-  await pressControl('Adicionar à venda');
+  await addCustomLine();
   return app;
+}
+
+/** Saves a sale after typing a new customer with the phone of `CUSTOMER` and pressing `buttonLabel`. */
+async function saveSaleWithExistingPhone(buttonLabel) {
+  const app = await renderAccount({}, { route: '/sales/new' });
+  await pressControl('Nova cliente');
+  await fillField('Nome', 'Lia Duarte');
+  await fillField('Telefone (opcional)', CUSTOMER.phone);
+  await pressControl(buttonLabel);
+  await addCustomLine();
+  await pressControl('Salvar venda');
+  return app;
+}
+
+function readSaleCustomer(app) {
+  return app.server.readDocument(app.accountId, 'customers', listSales(app)[0].customerId);
 }
 
 test('acceptance 3: a credit sale of 100.00 in 3 instalments from 31 January is split by the rule', async () => {
@@ -85,6 +105,18 @@ test('the form says that a line without a cost has no profit', async () => {
   await fillCustomSale();
 
   expect(screen.getByText('Lucro: falta o custo')).toBeOnTheScreen();
+});
+
+test('a new customer can share the phone of an existing one', async () => {
+  const app = await saveSaleWithExistingPhone('Cadastrar mesmo assim');
+
+  expect(readSaleCustomer(app)).toMatchObject({ name: 'Lia Duarte', phone: CUSTOMER.phone });
+});
+
+test('the customer who has the typed phone can take the sale instead of a new one', async () => {
+  const app = await saveSaleWithExistingPhone('Usar essa cliente');
+
+  expect(readSaleCustomer(app).name).toBe(CUSTOMER.name);
 });
 
 test('closing a filled form asks first, and stays when she cancels', async () => {

@@ -14,10 +14,10 @@ import { useToday } from '../../lib/useToday';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { NavigationBar } from '../ui/NavigationBar';
-import { Notice } from '../ui/Notice';
 import { ScreenLayout, ScrollContent } from '../ui/ScreenLayout';
 import { ScreenTitle } from '../ui/ScreenTitle';
 import { BirthdayFields } from './BirthdayFields';
+import { PhoneOwnerNotice } from './PhoneOwnerNotice';
 
 interface CustomerFormProps {
   title: string;
@@ -83,10 +83,8 @@ export function CustomerForm({
           autoFocus={focusedField === 'phone'}
         />
         {phoneOwner && (
-          <Notice
-            tone="warning"
-            icon="user-check"
-            message={`Esse telefone já é de ${phoneOwner.name}.`}
+          <PhoneOwnerNotice
+            phoneOwner={phoneOwner}
             action={{ label: 'Abrir cadastro', onPress: () => router.navigate(routes.customer(phoneOwner.id)) }}
           />
         )}

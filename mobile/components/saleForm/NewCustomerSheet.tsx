@@ -1,16 +1,14 @@
-import { parsePhone } from '@freguesia/domain/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useSyncState } from '../../lib/account/syncHooks';
+import { useOtherPhoneOwner } from '../../lib/customers/customerHooks';
 import { makeFieldOptional, personNameField, phoneField } from '../../lib/forms/fieldSchemas';
 import { useCurrentSheet } from '../../lib/overlays/sheetContext';
 import type { DraftCustomer } from '../../lib/saleForm/saleDraft';
-import { findCustomerByPhone } from '../../lib/selectors/customerSelectors';
+import { PhoneOwnerNotice } from '../customers/PhoneOwnerNotice';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
-import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
 const formSchema = z.object({ name: personNameField, phone: makeFieldOptional(phoneField) });
@@ -27,10 +25,7 @@ export function NewCustomerSheet({ query, onSubmit }: NewCustomerSheetProps): Re
     resolver: zodResolver(formSchema),
     defaultValues: /\p{L}/u.test(query) ? { name: query, phone: '' } : { name: '', phone: query },
   });
-  const phone = parsePhone(useWatch({ control, name: 'phone' }));
-  const phoneOwner = useSyncState(({ collections }) =>
-    'value' in phone ? findCustomerByPhone(collections, phone.value) : null,
-  );
+  const phoneOwner = useOtherPhoneOwner(useWatch({ control, name: 'phone' }));
 
   function submitCustomer(customer: DraftCustomer): void {
     closeSheet();
@@ -43,8 +38,13 @@ export function NewCustomerSheet({ query, onSubmit }: NewCustomerSheetProps): Re
       <FormTextField control={control} name="phone" kind="phone" label="Telefone (opcional)" />
       {phoneOwner ? (
         <>
-          <Notice tone="warning" icon="user-check" message={`Esse telefone já é de ${phoneOwner.name}.`} />
+          <PhoneOwnerNotice phoneOwner={phoneOwner} />
           <Button label="Usar essa cliente" onPress={() => submitCustomer({ id: phoneOwner.id })} />
+          <Button
+            variant="secondary"
+            label="Cadastrar mesmo assim"
+            onPress={handleSubmit((customer) => submitCustomer({ ...customer, sharesPhone: true }))}
+          />
         </>
       ) : (
         <Button label="Continuar" onPress={handleSubmit(submitCustomer)} />

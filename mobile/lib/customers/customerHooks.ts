@@ -43,7 +43,7 @@ export function useCustomerProfile(customerId: string): CustomerProfile | null {
 }
 
 /** Returns the customer, other than `excludedCustomerId`, who has the number typed in `phoneText`. */
-export function useOtherPhoneOwner(phoneText: string, excludedCustomerId: string): Customer | null {
+export function useOtherPhoneOwner(phoneText: string, excludedCustomerId?: string): Customer | null {
   const phone = parsePhone(phoneText);
   return useSyncState(({ collections }) =>
     'value' in phone ? findOtherPhoneOwner(collections, phone.value, excludedCustomerId) : null,

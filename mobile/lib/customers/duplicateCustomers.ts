@@ -6,7 +6,7 @@ import { buildSearchKeys, selectCustomerIndex } from './customerSearch';
 export function findOtherPhoneOwner(
   collections: CustomerCollection,
   phone: string,
-  excludedCustomerId: string,
+  excludedCustomerId?: string,
 ): Customer | null {
   return selectCustomers(collections).find((other) => other.phone === phone && other.id !== excludedCustomerId) ?? null;
 }

@@ -6,8 +6,13 @@ import type { InstalmentPlan } from '@freguesia/domain/instalments';
 import { MAX_SALE_QUANTITY } from '@freguesia/domain/limits';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 
+interface NewDraftCustomer extends Pick<CustomerFields, 'name' | 'phone'> {
+  /** True once the user has confirmed that the customer who already has `phone` is another person. */
+  sharesPhone?: boolean;
+}
+
 /** An existing customer, or one that is created when the sale is saved. */
-export type DraftCustomer = { id: string } | Pick<CustomerFields, 'name' | 'phone'>;
+export type DraftCustomer = { id: string } | NewDraftCustomer;
 export type DraftPayment = Pick<Payment, 'amountCents' | 'method'>;
 
 /** The content of the sale form. */

@@ -16,7 +16,7 @@ export interface SaveContext extends Pick<Services, 'clock' | 'createId'> {
   collections: Collections;
 }
 
-/** Matches a new customer by phone, and otherwise returns the write that creates her. */
+/** Matches a new customer by phone unless she shares it, and otherwise returns the write that creates her. */
 function resolveCustomer(
   { customer }: SaleDraft,
   { collections, clock, createId }: SaveContext,
@@ -25,12 +25,13 @@ function resolveCustomer(
   if ('id' in customer)
     return { id: customer.id, name: getCustomerName(findCustomer(collections, customer.id)), writes: [] };
 
-  const matchedCustomer = customer.phone ? findCustomerByPhone(collections, customer.phone) : null;
+  const { name, phone, sharesPhone } = customer;
+  const matchedCustomer = phone && !sharesPhone ? findCustomerByPhone(collections, phone) : null;
   if (matchedCustomer) return { id: matchedCustomer.id, name: matchedCustomer.name, writes: [] };
 
   const id = createId();
-  const fields = buildNewCustomer({ ...customer, createdAt: clock.now() });
-  return { id, name: customer.name, writes: [buildCreateCustomerWrite({ ...fields, id })] };
+  const fields = buildNewCustomer({ name, phone, createdAt: clock.now() });
+  return { id, name, writes: [buildCreateCustomerWrite({ ...fields, id })] };
 }
 
 /** With `orderId`, which `saleId` must equal, the same mutation marks the order as converted. */
