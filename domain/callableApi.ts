@@ -20,11 +20,7 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   enableAssistant: z.object({}),
   assist: z.discriminatedUnion('kind', [
     z.object({ kind: z.enum(['message', 'suggestion']), customerId: documentIdSchema }),
-    z.object({
-      kind: z.literal('weekly'),
-      /** Set by an app that computes the money figures itself, which app 1.0.0 does not. The text can then be ''. */
-      omitFigures: z.boolean().optional(),
-    }),
+    z.object({ kind: z.literal('weekly') }),
   ]),
 };
 

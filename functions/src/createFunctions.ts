@@ -23,8 +23,8 @@ import { sendOrderEmail } from './store/sendOrderEmail';
 
 /** For the functions that write or delete tens of thousands of documents. */
 const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
-/** `summarizeWeek` holds every sale of its account. A slow call must run to its end, to release its rate limit. */
-const ASSIST_OPTIONS = { timeoutSeconds: 300, memory: '1GiB', concurrency: 10 } as const;
+/** A slow call must run to its end, to release its rate limit. */
+const ASSIST_OPTIONS = { timeoutSeconds: 300 } as const;
 const ORDER_EMAIL_RETRY_MS = 3_600_000;
 
 /**

@@ -49,7 +49,7 @@ test('the weekly summary has only the figures when the reply is empty', async ()
 test('the weekly summary asks the server to omit the figures', async () => {
   const app = await openWeeklySummary();
 
-  expect(app.functionCalls).toMatchObject([{ request: { kind: 'weekly', omitFigures: true } }]);
+  expect(app.functionCalls).toMatchObject([{ request: { kind: 'weekly' } }]);
 });
 
 test('the weekly summary is copied as she edited it', async () => {

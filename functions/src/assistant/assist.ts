@@ -86,6 +86,6 @@ async function generateResponse(context: AssistantContext, request: AssistReques
     case 'suggestion':
       return { kind: 'suggestion', ...(await suggestProduct(context, request.customerId)) };
     case 'weekly':
-      return { kind: 'weekly', text: await summarizeWeek(context, request) };
+      return { kind: 'weekly', text: await summarizeWeek(context) };
   }
 }

@@ -1,20 +1,9 @@
-import { Readable } from 'node:stream';
 import type { Period } from '@freguesia/domain/calendarDate';
 import { COLLECTION_SCHEMAS } from '@freguesia/domain/documents/collections';
 import { saleSchema, type Sale } from '@freguesia/domain/documents/sale';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import { compareText } from '@freguesia/domain/text';
 import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
-
-/** Streams the query, since a snapshot takes several times the memory of its parsed sale. */
-export async function readAllSales(accountReference: DocumentReference): Promise<Sale[]> {
-  const sales: Sale[] = [];
-  for await (const snapshot of Readable.from(buildSalesQuery(accountReference).stream())) {
-    const sale = parseSale(snapshot);
-    if (sale) sales.push(sale);
-  }
-  return sales;
-}
 
 export async function readPeriodSales(accountReference: DocumentReference, period: Period): Promise<Sale[]> {
   const { docs } = await buildSalesQuery(accountReference)

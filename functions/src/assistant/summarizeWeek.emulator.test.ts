@@ -7,43 +7,14 @@ import {
   createSaleFixture,
   createTombstoneFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
-import { formatWeeklyFigures } from '@freguesia/domain/sales/weeklyFigures';
 import { createAssistantFixture, WEEKLY_REQUEST } from './tests/assistantFixture';
-
-/** The request of app 1.0.0. */
-const WEEKLY_REQUEST_WITH_FIGURES = { kind: 'weekly' };
-
-test("assist weekly without omitFigures returns the figures of São Paulo's week, then the model's paragraph", async (context) => {
-  const sale = createSaleFixture({ date: '2027-01-06' });
-  const { callAssist } = await createAssistantFixture(context, {
-    sales: [sale, createTombstoneFixture({ id: 'sale-2' })],
-  });
-
-  assert.deepEqual(
-    await callAssist(WEEKLY_REQUEST_WITH_FIGURES, { completeChat: async () => 'Ana levou um hidratante.' }),
-    {
-      kind: 'weekly',
-      text: `${formatWeeklyFigures([sale], '2027-01-12')}\n\nAna levou um hidratante.`,
-    },
-  );
-});
 
 test('assist weekly makes no model request for a week without sales', async (context) => {
   const sales = [createSaleFixture({ date: '2027-01-05' }), createOpeningBalanceFixture()];
   const { callAssist, requestBodies } = await createAssistantFixture(context, { sales });
 
   assert.equal((await callAssist(WEEKLY_REQUEST)).text, '');
-  assert.match((await callAssist(WEEKLY_REQUEST_WITH_FIGURES)).text, /^Você não anotou vendas/);
   assert.deepEqual(requestBodies, []);
-});
-
-test('assist weekly without omitFigures totals the balances of all sales, however old', async (context) => {
-  const sales = Array.from({ length: 201 }, (_, index) =>
-    createSaleFixture({ id: `sale-${index}`, date: '2026-06-01' }),
-  );
-  const { callAssist } = await createAssistantFixture(context, { sales });
-
-  assert.match((await callAssist(WEEKLY_REQUEST_WITH_FIGURES)).text, /20\.100,00 a receber/);
 });
 
 test("assist weekly lists a merged customer's sales under the remaining customer", async (context) => {
@@ -70,7 +41,7 @@ test('assist weekly sends at most 20 customers', async (context) => {
   assert.equal(getPromptData().customers.length, 20);
 });
 
-test("assist weekly with omitFigures returns only the model's paragraph", async (context) => {
+test("assist weekly returns only the model's paragraph", async (context) => {
   const { callAssist } = await createAssistantFixture(context);
 
   const { text } = await callAssist(WEEKLY_REQUEST, { completeChat: async () => 'Ana levou um hidratante.' });
@@ -78,7 +49,7 @@ test("assist weekly with omitFigures returns only the model's paragraph", async 
   assert.equal(text, 'Ana levou um hidratante.');
 });
 
-test("assist weekly with omitFigures reads only the sales of São Paulo's last seven days", async (context) => {
+test("assist weekly reads only the sales of São Paulo's last seven days", async (context) => {
   async function countReads(dates) {
     const sales = dates.map((date) => createSaleFixture({ id: date, date }));
     const { callAssist } = await createAssistantFixture(context, { sales });

@@ -1,8 +1,6 @@
 import { groupBy, sumBy } from '@freguesia/domain/arrays';
-import { isInPeriod } from '@freguesia/domain/calendarDate';
 import type { Sale } from '@freguesia/domain/documents/sale';
-import { joinParagraphs } from '@freguesia/domain/paragraphs';
-import { formatWeeklyFigures, getWeekPeriod } from '@freguesia/domain/sales/weeklyFigures';
+import { getWeekPeriod } from '@freguesia/domain/sales/weeklyFigures';
 import { getFirstName } from '@freguesia/domain/text';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
@@ -11,7 +9,7 @@ import { WEEKLY_INSTRUCTIONS } from './instructions';
 import { validateReplyText } from './modelReply';
 import type { PurchasedItem } from './promptData';
 import { redactProductName } from './redactProductName';
-import { readAllSales, readPeriodSales } from './saleQueries';
+import { readPeriodSales } from './saleQueries';
 
 const MAX_BUYER_COUNT = 20;
 const MAX_PRODUCTS_PER_BUYER = 10;
@@ -22,23 +20,9 @@ interface Buyer {
   sales: Sale[];
 }
 
-/** Returns the figures of the last seven days, unless `omitFigures`, then the model's account of who bought what. */
-export async function summarizeWeek(
-  context: AssistantContext,
-  { omitFigures }: { omitFigures?: boolean },
-): Promise<string> {
-  const { accountReference, today } = context;
-  const week = getWeekPeriod(today);
-  if (omitFigures) return describePurchases(context, await readPeriodSales(accountReference, week));
-
-  // Balances and payment dates cannot be queried, so the figures need every sale.
-  const sales = await readAllSales(accountReference);
-  const weekSales = sales.filter((sale) => isInPeriod(sale.date, week));
-  return joinParagraphs([formatWeeklyFigures(sales, today), await describePurchases(context, weekSales)]);
-}
-
-/** Returns the model's paragraph, or '' without a model call when nothing was sold. */
-async function describePurchases(context: AssistantContext, sales: readonly Sale[]): Promise<string> {
+/** Returns the model's account of who bought what in the last seven days, or '' when nothing was sold. */
+export async function summarizeWeek(context: AssistantContext): Promise<string> {
+  const sales = await readPeriodSales(context.accountReference, getWeekPeriod(context.today));
   const productSales = sales.filter((sale) => sale.kind === 'sale');
   if (productSales.length === 0) return '';
 

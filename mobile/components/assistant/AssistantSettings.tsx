@@ -40,7 +40,7 @@ export function AssistantSettings(): ReactElement {
     openSheet(
       <AssistantTextSheet
         title={WEEKLY_SUMMARY_TITLE}
-        request={{ kind: 'weekly', omitFigures: true }}
+        request={{ kind: 'weekly' }}
         recipient={null}
         introduction={formatWeeklyFigures(sales, today)}
       >

@@ -14,7 +14,7 @@ import { assist } from '../assist';
 export const NOW = Date.parse('2027-01-13T02:30:00Z');
 export const MESSAGE_REQUEST = { kind: 'message', customerId: 'customer-1' };
 export const SUGGESTION_REQUEST = { kind: 'suggestion', customerId: 'customer-1' };
-export const WEEKLY_REQUEST = { kind: 'weekly', omitFigures: true };
+export const WEEKLY_REQUEST = { kind: 'weekly' };
 
 /** Seeds an account with the assistant on, and points the real model adapter at a stand-in of the test's own. */
 export async function createAssistantFixture(context, { accountFields, ...documents } = {}) {
