@@ -159,8 +159,12 @@ button:active,
 
 /* An image renders its pseudo-elements only when it fails to load. */
 .photo img::after {
-  content: '';
+  content: 'Sem foto';
+  display: grid;
+  place-content: center;
   background: var(--inset);
+  color: var(--muted);
+  text-align: center;
 }
 
 .photo:empty {

@@ -15,6 +15,7 @@
   width: 56px;
   height: 56px;
   border-radius: 10px;
+  font-size: 0.6875rem;
 }
 
 .line-text {

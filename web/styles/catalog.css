@@ -85,13 +85,6 @@
   aspect-ratio: 10 / 11;
 }
 
-.tile .photo img::after {
-  content: 'Sem foto';
-  display: grid;
-  place-content: center;
-  color: var(--muted);
-}
-
 /* Covers the photo, to anchor the stepper to its corner from outside the link. */
 .tile-overlay {
   position: absolute;

@@ -1,18 +1,26 @@
 import { COLLECTION_SCHEMAS } from '@freguesia/domain/documents/collections';
 import { AggregateField, FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../dependencies';
 import { findAccountIdBySlug, getAccountReference, readAccount } from '../shared/accountDocuments';
 import { consumeRateLimit, releaseRateLimit } from '../shared/rateLimit';
 import { readCatalog, readNetworks } from './firestoreCatalog';
 import type { StoreRepository } from './storeRepository';
 
+const MAX_CACHED_SLUG_COUNT = 10_000;
+
 export function createFirestoreRepository(dependencies: Dependencies): StoreRepository {
   const { firestore } = dependencies;
   const getOrderReference = (accountId: string, orderId: string): DocumentReference =>
     getAccountReference(firestore, accountId).collection('orders').doc(orderId);
+  // A slug never passes to another account, even after a deletion. An unknown slug is not cached.
+  const accountIdsBySlug = new LRUCache<string, string>({
+    max: MAX_CACHED_SLUG_COUNT,
+    fetchMethod: (storeSlug) => findAccountIdBySlug(firestore, storeSlug),
+  });
 
   return {
-    findAccountId: (storeSlug) => findAccountIdBySlug(firestore, storeSlug),
+    findAccountId: (storeSlug) => accountIdsBySlug.fetch(storeSlug),
     readAccount: (accountId) => readAccount(firestore, accountId),
     readNetworks: (networkIds) => readNetworks(firestore, networkIds),
     readCatalog: (accountId, previousCatalog) => readCatalog(firestore, accountId, previousCatalog),

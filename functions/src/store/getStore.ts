@@ -13,7 +13,7 @@ export interface Store {
 
 /**
  * Returns the store at `slugText`, or rejects with the `StoreError` `storeNotFound` or `storeUnavailable`.
- * With its listing cached it costs three reads: the slug, the account and the sum of the catalog versions.
+ * With its slug and listing cached it costs two reads: the account and the sum of the catalog versions.
  */
 export async function getStore({ repository, listingCache }: StoreServices, slugText: string): Promise<Store> {
   const storeSlug = parseStoreSlug(slugText);
