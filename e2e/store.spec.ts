@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { buildDevStoreBaseUrl, LOOPBACK_HOST } from '@freguesia/dev/devSettings';
 import { saveStoreItem } from '@freguesia/dev/testing/saveStoreItem';
 import { seedAccount } from '@freguesia/dev/testing/seedAccount';
-import { CANDLE, createStoreFixture } from '@freguesia/dev/testing/storeFixtures';
+import { CANDLE, createOrderRequestFixture, createStoreFixture, postOrder } from '@freguesia/dev/testing/storeFixtures';
 import { createAccountFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { buildPrivacyUrl } from '@freguesia/domain/storeUrls';
 import { expect, test } from './support/fixtures';

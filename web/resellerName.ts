@@ -1,4 +1,4 @@
-import { getShortName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/personName';
 import type { StoreProfile } from './storeApi';
 
 export function formatStoreTitle(profile: StoreProfile): string {

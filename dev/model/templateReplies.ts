@@ -1,4 +1,5 @@
-import { formatGreeting, formatList } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
+import { formatList } from '@freguesia/domain/text';
 import type { PromptData } from '@freguesia/functions/src/assistant/promptData';
 
 type DataOfKind<Kind> = Extract<PromptData, { kind: Kind }>;

@@ -3,7 +3,7 @@ import { CodedError } from '@freguesia/domain/codedError';
 import { buildNewAccount } from '@freguesia/domain/documents/account';
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
-import { formatGreeting, getFirstName } from '@freguesia/domain/text';
+import { formatGreeting, getFirstName } from '@freguesia/domain/personName';
 import type { Clock } from '@freguesia/mobile/lib/services';
 import type { MemoryServer } from './memoryServer';
 

@@ -6,7 +6,7 @@ import { subscribeToCart } from './cartStore';
 import { getElement, listElements, setText } from './dom';
 import { bindRepeatOrder } from './repeatOrder';
 import { readShopperState } from './shopperStorage';
-import { bindCartSteppers, renderCartSteppers } from './steppers';
+import { renderCartSteppers } from './steppers';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -15,7 +15,6 @@ const rowsByProductRef = new Map<string, HTMLElement>();
 
 /** Keeps the page's cart lines, totals and steppers in step with the stored cart. */
 export function bindCart(): void {
-  bindCartSteppers();
   bindRepeatOrder();
   subscribeToCart((lines) => {
     renderRows(lines);

@@ -1,6 +1,9 @@
 import { bindCart } from './cartView';
-import { getElement } from './dom';
+import { areDeferredTilesOffscreen, insertDeferredTiles } from './deferredTiles';
+import { getElement, runAfterNextPaint } from './dom';
 import { bindLiveSearch } from './liveSearch';
+import { readShopperState } from './shopperStorage';
+import { bindCartSteppers } from './steppers';
 
 function scrollToSelectedCategory(): void {
   const chips = getElement('#categories');
@@ -10,6 +13,14 @@ function scrollToSelectedCategory(): void {
   chips.scrollLeft = selectedChip.offsetLeft - (chips.clientWidth - selectedChip.clientWidth) / 2;
 }
 
-bindCart();
+function completePage(): void {
+  insertDeferredTiles();
+  bindCart();
+}
+
+bindCartSteppers();
 bindLiveSearch();
 scrollToSelectedCategory();
+// With an empty cart, `completePage` moves nothing on a phone's first screen, so that screen is painted first.
+if (areDeferredTilesOffscreen() && readShopperState().lines.length === 0) runAfterNextPaint(completePage);
+else completePage();

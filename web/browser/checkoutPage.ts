@@ -10,6 +10,7 @@ import { getElement } from './dom';
 import { basePath, storeSlug } from './pageSettings';
 import { sendOrder } from './sendOrder';
 import { readShopperState, updateShopperState } from './shopperStorage';
+import { bindCartSteppers } from './steppers';
 
 const controls = getElement<HTMLFieldSetElement>('#checkout-controls');
 const changesPanel = getElement('#cart-changes');
@@ -81,6 +82,7 @@ function bindWhatsappFallback(): void {
   });
 }
 
+bindCartSteppers();
 bindCart();
 bindWhatsappFallback();
 bindCheckoutFields();

@@ -24,3 +24,8 @@ export function delegateClick(selector: string, listener: (element: HTMLElement)
     if (element) listener(element);
   });
 }
+
+/** An animation frame's callback runs before its paint, and a task queued from it runs after. */
+export function runAfterNextPaint(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback));
+}

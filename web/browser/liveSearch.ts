@@ -1,4 +1,5 @@
 import { buildQueryPath } from '../storePaths';
+import { insertDeferredTiles } from './deferredTiles';
 import { getElement } from './dom';
 import { fetchText } from './fetchText';
 import { basePath, storeSlug } from './pageSettings';
@@ -47,6 +48,7 @@ async function showResults(searchText: string): Promise<void> {
   for (const selector of RESULT_SELECTORS) {
     getElement(selector).replaceChildren(...Array.from(getElement(selector, resultPage).childNodes));
   }
+  insertDeferredTiles();
   renderCartSteppers(readShopperState().lines);
   history.replaceState(null, '', path);
 }

@@ -4,7 +4,7 @@ import { bindBackLink } from './backLink';
 import { changeQuantity, subscribeToCart } from './cartStore';
 import { bindCart } from './cartView';
 import { delegateClick, getElement } from './dom';
-import { readProduct, renderStepper } from './steppers';
+import { bindCartSteppers, readProduct, renderStepper } from './steppers';
 
 function bindPurchaseBar(): void {
   const addControls = getElement('#add-controls');
@@ -32,6 +32,7 @@ function bindPurchaseBar(): void {
   });
 }
 
+bindCartSteppers();
 bindCart();
 bindPurchaseBar();
 bindBackLink();

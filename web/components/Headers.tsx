@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { buildStoreUrl } from '@freguesia/domain/storeUrls';
-import { formatGreeting, getInitials } from '@freguesia/domain/text';
+import { formatGreeting, getInitials } from '@freguesia/domain/personName';
 import { buildWhatsappUrl } from '@freguesia/domain/whatsappUrl';
 import type { VNode } from 'preact';
 import { formatStoreTitle, getResellerName } from '../resellerName';

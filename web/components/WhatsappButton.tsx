@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
 import { buildWhatsappUrl } from '@freguesia/domain/whatsappUrl';
 import type { VNode } from 'preact';
 import type { StoreProfile } from '../storeApi';

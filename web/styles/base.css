@@ -162,6 +162,8 @@ button:active,
   content: 'Sem foto';
   display: grid;
   place-content: center;
+  box-sizing: border-box;
+  padding: 0 8px;
   background: var(--inset);
   color: var(--muted);
   text-align: center;

@@ -16,6 +16,7 @@
   height: 56px;
   border-radius: 10px;
   font-size: 0.6875rem;
+  line-height: 1.1;
 }
 
 .line-text {

@@ -71,6 +71,13 @@
   gap: 20px 12px;
 }
 
+/* The deferred tiles stay in their `noscript`. With JavaScript, this rule would show their markup as text. */
+@media (scripting: none) {
+  .grid noscript {
+    display: contents;
+  }
+}
+
 .tile {
   position: relative;
 }
@@ -162,7 +169,7 @@
   padding: 0 15px;
 }
 
-/* A phone lays out only the first screen's tiles before its first paint. */
+/* A phone lays out the tiles below its first screen as they come near it. */
 @media (max-width: 599px) {
   .tile:nth-child(n + 7) {
     content-visibility: auto;

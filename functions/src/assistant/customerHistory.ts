@@ -4,7 +4,7 @@ import { CodedError } from '@freguesia/domain/codedError';
 import { COLLECTION_SCHEMAS } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
-import { getFirstName } from '@freguesia/domain/text';
+import { getFirstName } from '@freguesia/domain/personName';
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
 import type { Purchase } from './promptData';

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '@freguesia/domain/arrays';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { getWeekPeriod } from '@freguesia/domain/sales/weeklyFigures';
-import { getFirstName } from '@freguesia/domain/text';
+import { getFirstName } from '@freguesia/domain/personName';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { AssistantContext } from './assistantContext';
 import { resolveCustomer } from './customerHistory';

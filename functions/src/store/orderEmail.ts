@@ -1,7 +1,7 @@
 import type { OrderFields } from '@freguesia/domain/documents/order';
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
-import { formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
 import { buildWhatsappUrl } from '@freguesia/domain/whatsappUrl';
 import type { EmailMessage } from '../dependencies';
 import { buildEmail, type EmailBlock } from '../shared/emailLayout';

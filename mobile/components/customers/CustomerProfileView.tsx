@@ -1,4 +1,4 @@
-import { getShortName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/personName';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { HistoryEntry } from '../../lib/customers/customerHistory';

@@ -1,6 +1,6 @@
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPixKey } from '@freguesia/domain/pixKey';
-import { getShortName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/personName';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Charge } from '../../lib/ledger/charge';

@@ -2,7 +2,7 @@ import type { Order, OrderStatus } from '@freguesia/domain/documents/order';
 import { formatMoney } from '@freguesia/domain/money';
 import { formatPhone } from '@freguesia/domain/phone';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
-import { getShortName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/personName';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { COOLDOWN_DAYS } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { getShortName } from '@freguesia/domain/text';
+import { getShortName } from '@freguesia/domain/personName';
 import type { ReactElement } from 'react';
 import { useStoreUrl } from '../../lib/account/dataHooks';
 import { buildReminderMessage } from '../../lib/repurchase/reminderMessage';

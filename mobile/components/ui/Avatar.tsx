@@ -1,5 +1,5 @@
 import { sumBy } from '@freguesia/domain/arrays';
-import { getInitials } from '@freguesia/domain/text';
+import { getInitials } from '@freguesia/domain/personName';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarColors, radii } from '../../lib/theme';

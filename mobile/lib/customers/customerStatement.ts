@@ -5,7 +5,8 @@ import type { Sale, SaleLine } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents, listReceivables } from '@freguesia/domain/sales/ledgerTotals';
 import { calculatePaidCents } from '@freguesia/domain/sales/saleBalance';
-import { capitalizeText, compareText, formatGreeting, formatList } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
+import { capitalizeText, compareText, formatList } from '@freguesia/domain/text';
 import { getDueVerb } from '../ledger/instalmentLabels';
 import { describeSaleLines } from '../ledger/saleLabels';
 

@@ -4,7 +4,7 @@ import { MAX_AMOUNT_CENTS } from '@freguesia/domain/limits';
 import { formatMoney } from '@freguesia/domain/money';
 import { buildPixCode } from '@freguesia/domain/pixCode';
 import { calculateToReceiveCents, type Receivable } from '@freguesia/domain/sales/ledgerTotals';
-import { formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
 import type { PixDetails } from '../pix/pixDetails';
 import type { Debt } from './debts';
 import { formatDatePhrase, getDueVerb } from './instalmentLabels';

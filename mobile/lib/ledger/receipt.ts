@@ -10,7 +10,7 @@ import {
   listInstalmentBalances,
   type InstalmentBalance,
 } from '@freguesia/domain/sales/saleBalance';
-import { formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
 import { formatInstalmentTitle, PAYMENT_METHOD_PHRASES } from './instalmentLabels';
 
 /** Returns the text that the customer gets. It never has a cost, a profit or the word "fiado". */

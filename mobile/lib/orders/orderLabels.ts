@@ -2,7 +2,8 @@ import { sumBy } from '@freguesia/domain/arrays';
 import { toCalendarDate } from '@freguesia/domain/calendarDate';
 import { formatDayLabel } from '@freguesia/domain/dateFormat';
 import type { Order } from '@freguesia/domain/documents/order';
-import { formatCount, formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
+import { formatCount } from '@freguesia/domain/text';
 
 const MS_PER_MINUTE = 60_000;
 

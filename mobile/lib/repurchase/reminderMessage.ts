@@ -1,6 +1,6 @@
 import { getProductName, type LatestPurchase } from '@freguesia/domain/repurchase/latestPurchases';
 import { formatMoney } from '@freguesia/domain/money';
-import { formatGreeting } from '@freguesia/domain/text';
+import { formatGreeting } from '@freguesia/domain/personName';
 import type { RepurchaseTarget } from './repurchaseMutations';
 
 /** No word agrees with a product's gender, which is unknown. A product that left the catalog has no price. */

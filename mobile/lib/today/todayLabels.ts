@@ -5,7 +5,8 @@ import type { Order } from '@freguesia/domain/documents/order';
 import { formatMoney } from '@freguesia/domain/money';
 import { getProductName } from '@freguesia/domain/repurchase/latestPurchases';
 import { getDueDate } from '@freguesia/domain/repurchase/repurchaseStatus';
-import { formatGreeting, formatList, getShortName } from '@freguesia/domain/text';
+import { formatGreeting, getShortName } from '@freguesia/domain/personName';
+import { formatList } from '@freguesia/domain/text';
 import type { RepurchaseCard } from '../repurchase/repurchaseCards';
 
 /** "Bom dia, Márcia", by the phone's hour at `now`. */

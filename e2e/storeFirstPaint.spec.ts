@@ -1,0 +1,72 @@
+import { seedAccount } from '@freguesia/dev/testing/seedAccount';
+import { CANDLE, createStoreFixture } from '@freguesia/dev/testing/storeFixtures';
+import { expect, test } from './support/fixtures';
+import { addToCart, getProductTile, getProductTiles, searchStore } from './support/storePage';
+import { getStoreUrl } from './support/testEnvironment';
+
+const PRODUCT_COUNT = 20;
+const LAST_PRODUCT_NAME = 'Vela z"></noscript><b>grande</b>';
+
+let storeUrl: string;
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+test.beforeAll(async () => {
+  const ownProducts = Array.from({ length: PRODUCT_COUNT }, (_, index) => ({
+    ...CANDLE,
+    id: `candle-${index}`,
+    name: index === 0 ? LAST_PRODUCT_NAME : `Vela ${index}`,
+  }));
+  storeUrl = getStoreUrl((await seedAccount(createStoreFixture({ ownProducts }, []))).storeSlug);
+});
+
+test('the tiles of the first paint stay where they are when the others are inserted', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.requestAnimationFrame = (callback) => window.addEventListener('releaseframe', callback);
+  });
+  await page.goto(storeUrl);
+  await expect(getProductTiles(page)).toHaveCount(6);
+  const initialBox = await getProductTiles(page).nth(5).boundingBox();
+
+  await page.evaluate(() => window.dispatchEvent(new Event('releaseframe')));
+
+  await expect(getProductTiles(page)).toHaveCount(PRODUCT_COUNT);
+  expect(await getProductTiles(page).nth(5).boundingBox()).toEqual(initialBox);
+});
+
+test('a product below the first screen goes into the cart', async ({ page }) => {
+  await page.goto(storeUrl);
+
+  await addToCart(page, LAST_PRODUCT_NAME);
+
+  await expect(page.getByRole('link', { name: 'Ver carrinho · 1 item' })).toBeVisible();
+});
+
+test('a search shows the products below the first screen, with markup in a name as text', async ({ page }) => {
+  await page.goto(`${storeUrl}?busca=esmalte`);
+
+  await searchStore(page, 'vela');
+
+  await expect(getProductTiles(page)).toHaveCount(PRODUCT_COUNT);
+  await expect(getProductTiles(page).last()).toContainText(LAST_PRODUCT_NAME);
+});
+
+test('the back button returns to a product below the first screen', async ({ page }) => {
+  await page.goto(storeUrl);
+  await getProductTile(page, LAST_PRODUCT_NAME).getByRole('link').click();
+  await page.waitForURL('**/p/candle-0');
+
+  await page.goBack();
+
+  await expect(getProductTile(page, LAST_PRODUCT_NAME)).toBeInViewport();
+});
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('the store shows every product', async ({ page }) => {
+    await page.goto(storeUrl);
+
+    await expect(page.locator('.tile').filter({ visible: true })).toHaveCount(PRODUCT_COUNT);
+  });
+});

@@ -1,0 +1,14 @@
+/** The viewports that the initial tiles of `ProductGrid` overflow. */
+const PHONE_MEDIA_QUERY = '(max-width: 599px) and (max-height: 1000px)';
+
+/** Returns whether the deferred tiles start out of view. A reload or the back button may restore a scroll position. */
+export function areDeferredTilesOffscreen(): boolean {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  return navigation?.type === 'navigate' && matchMedia(PHONE_MEDIA_QUERY).matches;
+}
+
+/** Replaces the `noscript` of `ProductGrid` with the markup that the server rendered in it. */
+export function insertDeferredTiles(): void {
+  const noscript = document.getElementById('deferred-tiles');
+  if (noscript) noscript.outerHTML = noscript.innerHTML;
+}
