@@ -91,8 +91,9 @@ function keepsRemovedPayment(
     .flatMap(({ payments }) => payments);
   return action.writes.some((write) => {
     if (write.type !== 'saleCommand' || write.command.name !== 'removePayment') return false;
-    const { paymentId, partCents } = write.command;
-    if (partCents !== undefined || laterPayments.some((payment) => payment.paymentId === paymentId)) return false;
+    const { paymentId, instalmentNumber } = write.command;
+    if (instalmentNumber !== undefined || laterPayments.some((payment) => payment.paymentId === paymentId))
+      return false;
     return Boolean(sumPaymentCents(documents.get(buildKeyPath(write)), paymentId));
   });
 }

@@ -18,7 +18,7 @@ interface MarkInstalmentPaid {
   instalmentAmountCents: number;
   /** Its `amountCents` is the instalment's balance as the screen showed it. */
   payment: NewPayment;
-  /** In the undo of a removal, the sum of the payment's parts before it. The undo restores no more than that. */
+  /** In the undo of a removal, the sum of the payment's parts before it. The undo never exceeds it. */
   maxPaymentCents?: number;
 }
 
@@ -27,8 +27,8 @@ interface RemovePayment {
   paymentId: string;
   /** Removes only that instalment's part of the payment. */
   instalmentNumber?: number;
-  /** That part's amount as the screen showed it, since the server may have spread the payment differently. */
-  partCents?: number;
+  /** What the screen removed and left of the payment, to detect that the server holds it differently. */
+  expected?: { removedCents: number; remainingCents: number };
 }
 
 interface RecordPayment {
@@ -82,17 +82,20 @@ function markInstalmentPaid(
   sale: SaleFields,
   { instalmentNumber, instalmentAmountCents, payment, maxPaymentCents = Infinity }: MarkInstalmentPaid,
 ): SaleFields {
-  // An undo finds the payment in the sale if its removal was discarded, or if another phone restored it.
-  const unrecordedCents = Math.min(
-    payment.amountCents,
-    maxPaymentCents - calculatePaymentCents(sale, payment.paymentId),
-  );
-  if (unrecordedCents <= 0) return sale;
-
   const instalment = listInstalmentBalances(sale).find((candidate) => candidate.instalmentNumber === instalmentNumber);
+
+  // An undo finds the payment in the sale if its removal was discarded, or if another phone restored a part of it.
+  if (calculatePaymentCents(sale, payment.paymentId) + payment.amountCents > maxPaymentCents) {
+    if (instalment && calculatePaymentCents(instalment, payment.paymentId) >= payment.amountCents) return sale;
+    throw new CodedError(
+      'paymentChanged',
+      `paymentId ${payment.paymentId} would exceed maxPaymentCents ${maxPaymentCents}`,
+    );
+  }
+
   if (instalment?.amountCents === instalmentAmountCents) {
     // Capping the amount makes two phones that mark one instalment count it once.
-    const amountCents = Math.min(unrecordedCents, instalment.balanceCents);
+    const amountCents = Math.min(payment.amountCents, instalment.balanceCents);
     return recordPayment(sale, { ...payment, amountCents }, instalmentNumber);
   }
 
@@ -104,7 +107,7 @@ function markInstalmentPaid(
       `instalmentNumber ${instalmentNumber} was edited and paid since the command was built`,
     );
   }
-  return recordPayment(sale, { ...payment, amountCents: unrecordedCents }, instalmentNumber);
+  return recordPayment(sale, payment, instalmentNumber);
 }
 
 function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNumber?: number): SaleFields {
@@ -133,18 +136,21 @@ function recordPayment(sale: SaleFields, payment: NewPayment, firstInstalmentNum
   return { ...sale, payments };
 }
 
-function removePayment(sale: SaleFields, { paymentId, instalmentNumber, partCents }: RemovePayment): SaleFields {
-  const parts = sale.payments.filter((payment) => payment.paymentId === paymentId);
-  const removedParts = parts.filter(
-    (part) => instalmentNumber === undefined || part.instalmentNumber === instalmentNumber,
+function removePayment(sale: SaleFields, { paymentId, instalmentNumber, expected }: RemovePayment): SaleFields {
+  const isRemoved = (payment: Payment): boolean =>
+    payment.paymentId === paymentId &&
+    (instalmentNumber === undefined || payment.instalmentNumber === instalmentNumber);
+  const nextSale = { ...sale, payments: sale.payments.filter((payment) => !isRemoved(payment)) };
+  const remainingCents = calculatePaymentCents(nextSale, paymentId);
+  const removedCents = calculatePaymentCents(sale, paymentId) - remainingCents;
+  if (!expected || removedCents === expected.removedCents) return nextSale;
+
+  const wasRemovedElsewhere = removedCents < expected.removedCents && remainingCents <= expected.remainingCents;
+  if (wasRemovedElsewhere) return nextSale;
+  throw new CodedError(
+    'paymentChanged',
+    `Expected removedCents ${expected.removedCents} of paymentId ${paymentId}, found ${removedCents}`,
   );
-  if (partCents !== undefined && parts.length > 0 && calculatePaidCents({ payments: removedParts }) !== partCents) {
-    throw new CodedError(
-      'instalmentMissing',
-      `instalmentNumber ${instalmentNumber} does not hold partCents ${partCents} of paymentId ${paymentId}`,
-    );
-  }
-  return { ...sale, payments: sale.payments.filter((payment) => !removedParts.includes(payment)) };
 }
 
 function editPayment(sale: SaleFields, paymentId: string, fields: Partial<Payment>): SaleFields {

@@ -50,6 +50,7 @@ export type WriteErrorCode =
   | 'instalmentMissing'
   | 'instalmentPaidElsewhere'
   | 'paymentMissing'
+  | 'paymentChanged'
   /** `details.balanceCents` is what is still owed. */
   | 'paymentExceedsBalance'
   /** `details.paidCents` is what was already paid. */

@@ -5,7 +5,7 @@ import { waitUntil } from '@freguesia/dev/simulation/delay';
 import { createEmulatorBackend } from '@freguesia/dev/simulation/emulatorBackend';
 import { createEmulatorNetwork } from '@freguesia/dev/simulation/emulatorNetwork';
 import { startEmulatorPhone } from '@freguesia/dev/simulation/emulatorPhone';
-import { buildDeleteDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildDeleteDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { INITIAL_ACCOUNT_DATA } from '@freguesia/dev/simulation/simulationBackend';
 import { getPaidCents, listQueueStatuses } from '@freguesia/dev/simulation/syncObservers';
 import { seedAccount } from '@freguesia/dev/testing/seedAccount';

@@ -2,7 +2,7 @@
 // then share their base, and their difference is found in their patches alone.
 
 /** New values by key. `undefined` removes the key. */
-export type MapPatch<Value> = ReadonlyMap<string, Value | undefined>;
+type MapPatch<Value> = ReadonlyMap<string, Value | undefined>;
 
 /** A replaced entry is in both maps: with its old value in `removed`, and with its new value in `added`. */
 export interface MapDiff<Value> {

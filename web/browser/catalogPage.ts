@@ -16,6 +16,7 @@ function scrollToSelectedCategory(): void {
 function completePage(): void {
   insertDeferredTiles();
   bindCart();
+  performance.mark('cart-ready');
 }
 
 bindCartSteppers();

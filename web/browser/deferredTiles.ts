@@ -10,5 +10,8 @@ export function areDeferredTilesOffscreen(): boolean {
 /** Replaces the `noscript` of `ProductGrid` with the markup that the server rendered in it. */
 export function insertDeferredTiles(): void {
   const noscript = document.getElementById('deferred-tiles');
-  if (noscript) noscript.outerHTML = noscript.innerHTML;
+  if (!noscript) return;
+  // It holds elements when it comes from `DOMParser`, and otherwise their source, which Safari's `innerHTML` escapes.
+  if (noscript.firstElementChild) noscript.replaceWith(...Array.from(noscript.children));
+  else noscript.outerHTML = noscript.textContent;
 }

@@ -71,11 +71,12 @@
   gap: 20px 12px;
 }
 
-/* The deferred tiles stay in their `noscript`. With JavaScript, this rule would show their markup as text. */
-@media (scripting: none) {
-  .grid noscript {
-    display: contents;
-  }
+/* Without JavaScript, the deferred tiles stay in their `noscript`. */
+.grid noscript {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: inherit;
+  gap: inherit;
 }
 
 .tile {

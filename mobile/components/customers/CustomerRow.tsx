@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCustomerSales } from '../../lib/account/dataHooks';
 import { useIsDueForRepurchase } from '../../lib/customers/customerHooks';
-import { describeListEntry } from '../../lib/customers/customerLabels';
+import { describeCustomerRow } from '../../lib/customers/customerLabels';
 import type { CustomerListOptions } from '../../lib/customers/customerList';
 import { routes } from '../../lib/routes';
 import { selectCustomerBalance, type CustomerBalance } from '../../lib/selectors/totalSelectors';
@@ -42,7 +42,7 @@ export function CustomerRow({ customer, options }: CustomerRowProps): ReactEleme
     <ListRow
       title={name}
       titleMark={<SyncMark collection="customers" documentId={id} />}
-      subtitle={describeListEntry(customer, sales, options, today)}
+      subtitle={describeCustomerRow(customer, sales, options, today)}
       leading={<Avatar id={id} name={name} />}
       trailing={renderStatus(selectCustomerBalance(sales, today), isDueForRepurchase)}
       onPress={() => router.navigate(routes.customer(id))}

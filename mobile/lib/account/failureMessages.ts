@@ -29,6 +29,8 @@ export function describeMutationFailure({ errorCode, details }: MutationFailure)
       return 'Essa parcela foi alterada e recebida em outro celular. Confira a venda.';
     case 'paymentMissing':
       return 'Esse pagamento foi desfeito em outro celular.';
+    case 'paymentChanged':
+      return 'Os pagamentos dessa venda mudaram em outro celular. Confira a venda.';
     case 'invalidDocument':
       return 'Algum valor não confere ou passa do limite. Confira os dados.';
     case 'permissionDenied':

@@ -4,7 +4,7 @@ import type { Collections } from '@freguesia/domain/documents/collections';
 import { MAX_NAME_LENGTH } from '@freguesia/domain/limits';
 import { formatPhone, parsePhone } from '@freguesia/domain/phone';
 import { collapseWhitespace, truncateText } from '@freguesia/domain/text';
-import { findCustomerByPhone } from '../selectors/customerSelectors';
+import { listPhoneOwners } from '../selectors/customerSelectors';
 import type { DeviceContact } from '../services';
 import { findBirthdayError, type CustomerDetails } from './customerFormSchema';
 import { formatOtherPhoneNote } from './customerMerge';
@@ -76,7 +76,7 @@ export function findExistingContactIds(
 ): Set<string> {
   const nameKeys = new Set(selectCustomerIndex(collections).map((entry) => entry.sortKey));
   const existingCandidates = candidates.filter(({ phones, sortKey }) =>
-    phones.length > 0 ? phones.some((phone) => findCustomerByPhone(collections, phone)) : nameKeys.has(sortKey),
+    phones.length > 0 ? phones.some((phone) => listPhoneOwners(collections, phone).length > 0) : nameKeys.has(sortKey),
   );
   return new Set(existingCandidates.map((candidate) => candidate.contactId));
 }

@@ -29,7 +29,7 @@ export function describeBirthday(birthday: Birthday, today: CalendarDate): strin
 }
 
 /** Returns a row's second line: her last purchase, unless the search, filter or sort is about something else. */
-export function describeListEntry(
+export function describeCustomerRow(
   customer: Customer,
   customerSales: readonly Sale[],
   { filter, sort, query }: CustomerListOptions,

@@ -1,5 +1,5 @@
 import type { Customer } from '@freguesia/domain/documents/customer';
-import { selectCustomers, type CustomerCollection } from '../selectors/customerSelectors';
+import { listPhoneOwners, type CustomerCollection } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { buildSearchKeys, selectCustomerIndex } from './customerSearch';
 
@@ -8,7 +8,7 @@ export function findOtherPhoneOwner(
   phone: string,
   excludedCustomerId?: string,
 ): Customer | null {
-  return selectCustomers(collections).find((other) => other.phone === phone && other.id !== excludedCustomerId) ?? null;
+  return listPhoneOwners(collections, phone).find((owner) => owner.id !== excludedCustomerId) ?? null;
 }
 
 const selectLikelyDuplicate = memoizeSelector((customers: CustomerCollection['customers'], customer: Customer) => {

@@ -182,7 +182,7 @@ test('buildRemovePaymentChange is refused for one part that the server put on an
 
   const { drafts } = buildRemovePaymentChange('Ana', shownParts.slice(0, 1));
 
-  assert.throws(() => applyDrafts(serverSales, drafts), { errorCode: 'instalmentMissing' });
+  assert.throws(() => applyDrafts(serverSales, drafts), { errorCode: 'paymentChanged' });
 });
 
 test('buildRemovePaymentChange returns an undo that adds nothing when another phone restored the payment', () => {
@@ -191,4 +191,33 @@ test('buildRemovePaymentChange returns an undo that adds nothing when another ph
   const { undo } = buildRemovePaymentChange('Ana', listPaymentParts(sales, PAYMENT.paymentId));
 
   assert.deepEqual(applyDrafts(sales, undo), sales);
+});
+
+/** One payment of 10,000 cents covers both instalments. */
+const PAID_SALES = receiveAmount([createSale('a', '2027-01-15', 2)], 10_000);
+
+function buildPartRemoval(sales: Sale[], instalmentNumber: number) {
+  const parts = listPaymentParts(sales, PAYMENT.paymentId).filter((part) => part.instalmentNumber === instalmentNumber);
+  return buildRemovePaymentChange('Ana', parts);
+}
+
+test('buildRemovePaymentChange removes a part once when two phones remove it', () => {
+  const { drafts } = buildPartRemoval(PAID_SALES, 1);
+
+  assert.deepEqual(applyDrafts(PAID_SALES, [...drafts, ...drafts]).map(calculateBalanceCents), [5000]);
+});
+
+test('buildRemovePaymentChange is refused when another phone restored a part that the screen did not show', () => {
+  const otherRemoval = buildPartRemoval(PAID_SALES, 2);
+  const { drafts } = buildPartRemoval(applyDrafts(PAID_SALES, otherRemoval.drafts), 1);
+
+  assert.throws(() => applyDrafts(PAID_SALES, drafts), { errorCode: 'paymentChanged' });
+});
+
+test('buildRemovePaymentChange returns an undo that is refused when another phone restored a different part', () => {
+  const otherRemoval = buildPartRemoval(PAID_SALES, 2);
+  const { drafts, undo } = buildPartRemoval(applyDrafts(PAID_SALES, otherRemoval.drafts), 1);
+  const serverSales = applyDrafts(PAID_SALES, [...otherRemoval.drafts, ...drafts, ...otherRemoval.undo]);
+
+  assert.throws(() => applyDrafts(serverSales, undo), { errorCode: 'paymentChanged' });
 });

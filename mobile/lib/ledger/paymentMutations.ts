@@ -98,15 +98,18 @@ export function buildReceivePaymentChange(
   };
 }
 
-/** `saleParts` are parts of one payment in one sale. All of them are removed wherever the server has put them. */
+function buildRemoveWrite(part: PaymentPart, removedCents: number, scope: { instalmentNumber?: number } = {}): Write {
+  const expected = { removedCents, remainingCents: part.salePaymentCents - removedCents };
+  return buildSaleCommandWrite(part.saleId, { name: 'removePayment', paymentId: part.paymentId, ...scope, expected });
+}
+
+/** `saleParts` are parts of one payment in one sale. */
 function buildRemoveWrites(saleParts: readonly PaymentPart[]): Write[] {
   const [firstPart] = saleParts;
-  if (firstPart?.salePaymentCents === sumBy(saleParts, (part) => part.amountCents)) {
-    return [buildSaleCommandWrite(firstPart.saleId, { name: 'removePayment', paymentId: firstPart.paymentId })];
-  }
-  return saleParts.map(({ saleId, paymentId, instalmentNumber, amountCents }) =>
-    buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber, partCents: amountCents }),
-  );
+  const removedCents = sumBy(saleParts, (part) => part.amountCents);
+  // A whole payment is removed from whichever instalments the server has put it on.
+  if (firstPart?.salePaymentCents === removedCents) return [buildRemoveWrite(firstPart, removedCents)];
+  return saleParts.map((part) => buildRemoveWrite(part, part.amountCents, { instalmentNumber: part.instalmentNumber }));
 }
 
 /** `markInstalmentPaid` is capped at the instalment's balance, so the undo cannot repeat another phone's payment. */

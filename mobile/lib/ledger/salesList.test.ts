@@ -27,6 +27,12 @@ const collections = createCollectionsFixture({
       customerId: 'deleted',
       payments: [createPaymentFixture({ paidDate: '2026-08-02' })],
     }),
+    createSaleFixture({
+      id: 'june-unknown',
+      date: '2026-06-10',
+      customerId: 'unknown',
+      payments: [createPaymentFixture()],
+    }),
   ],
 });
 
@@ -51,8 +57,8 @@ test('listSalesByDay searches every month, ignoring case, accents and word order
   assert.deepEqual(listSaleIds({ query: 'ALVES soni' }), [['january-sonia'], ['october-merged']]);
 });
 
-test('listSalesByDay finds the sales of a deleted customer as "Cliente removida"', () => {
-  assert.deepEqual(listSaleIds({ query: 'removida' }), [['july-deleted']]);
+test('listSalesByDay finds the sales of a deleted or unknown customer as "Cliente removida"', () => {
+  assert.deepEqual(listSaleIds({ query: 'removida' }), [['july-deleted'], ['june-unknown']]);
 });
 
 test('listSalesByDay omits from a month the older sales that were paid in it', () => {

@@ -26,17 +26,26 @@ export interface SalesOfDay {
   sales: Sale[];
 }
 
+const UNKNOWN_CUSTOMER_ID = '';
+
 /** Includes merged customers, under the name that they now show, and deleted ones. */
 const indexCustomerNames = memoizeSelector((customers: Collections['customers']) =>
-  Array.from(customers.keys(), (customerId) => ({
+  [...customers.keys(), UNKNOWN_CUSTOMER_ID].map((customerId) => ({
     customerId,
     searchText: normalizeSearchText(getCustomerName(findCustomer({ customers }, customerId))),
   })),
 );
 
-const searchCustomerIds = memoizeSelector(
-  (customers: Collections['customers'], query: string): ReadonlySet<string> =>
-    new Set(filterBySearchText(indexCustomerNames(customers), query).map((entry) => entry.customerId)),
+type CustomerPredicate = (customerId: string) => boolean;
+
+/** A customer without a document shows, and matches, as a deleted one. */
+const selectCustomerPredicate = memoizeSelector(
+  (customers: Collections['customers'], query: string): CustomerPredicate => {
+    const matchingIds = new Set(
+      filterBySearchText(indexCustomerNames(customers), query).map((entry) => entry.customerId),
+    );
+    return (customerId) => matchingIds.has(customers.has(customerId) ? customerId : UNKNOWN_CUSTOMER_ID);
+  },
 );
 
 const selectMatchingDays = createSortedListSelector(
@@ -46,12 +55,12 @@ const selectMatchingDays = createSortedListSelector(
     startDate: CalendarDate,
     endDate: CalendarDate,
     status: SaleStatusFilter,
-    customerIds: ReadonlySet<string> | null,
+    matchesCustomer: CustomerPredicate | null,
   ): SalesOfDay[] => {
     if (!isInPeriod(date, { startDate, endDate })) return [];
     const sales = daySales.filter(
       (sale) =>
-        (!customerIds || customerIds.has(sale.customerId)) && (status === 'all' || getSaleStatus(sale) === status),
+        (!matchesCustomer || matchesCustomer(sale.customerId)) && (status === 'all' || getSaleStatus(sale) === status),
     );
     return sales.length > 0 ? [{ date, sales }] : [];
   },
@@ -70,6 +79,6 @@ export function coversEveryMonth(filter: SalesFilter): boolean {
 export function listSalesByDay({ sales, customers }: SaleCollections, filter: SalesFilter): readonly SalesOfDay[] {
   const { startDate, endDate } = coversEveryMonth(filter) ? ALL_TIME : getMonthPeriod(filter.monthDate);
   const candidateSales = coversEveryMonth(filter) ? sales : selectMonthSales(sales, filter.monthDate);
-  const customerIds = isSearching(filter) ? searchCustomerIds(customers, filter.query) : null;
-  return selectMatchingDays(selectSalesByDate(candidateSales), startDate, endDate, filter.status, customerIds);
+  const matchesCustomer = isSearching(filter) ? selectCustomerPredicate(customers, filter.query) : null;
+  return selectMatchingDays(selectSalesByDate(candidateSales), startDate, endDate, filter.status, matchesCustomer);
 }

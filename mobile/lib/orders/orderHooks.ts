@@ -14,7 +14,7 @@ export function useOrders(status: OrderStatus): readonly Order[] {
 
 /** Returns the customer who has the shopper's phone, if any. */
 export function useOrderCustomer(order: Order): Customer | null {
-  return useSyncState(({ collections }) => findCustomerByPhone(collections, order.shopperPhone));
+  return useSyncState(({ collections }) => findCustomerByPhone(collections, order.shopperPhone, order.shopperName));
 }
 
 export function useOrderTimeLabel(order: Order): string {

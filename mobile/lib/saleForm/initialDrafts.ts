@@ -45,7 +45,7 @@ export function buildNewDraft(
 
 /** The shopper has not paid yet, so the sale starts open. */
 export function buildOrderDraft(order: Order, { collections, catalog, today }: DraftContext): SaleDraft {
-  const customer = findCustomerByPhone(collections, order.shopperPhone);
+  const customer = findCustomerByPhone(collections, order.shopperPhone, order.shopperName);
   return {
     ...createEmptyDraft(today),
     customer: customer ? { id: customer.id } : { name: order.shopperName, phone: order.shopperPhone },

@@ -26,7 +26,7 @@ function resolveCustomer(
     return { id: customer.id, name: getCustomerName(findCustomer(collections, customer.id)), writes: [] };
 
   const { name, phone, sharesPhone } = customer;
-  const matchedCustomer = phone && !sharesPhone ? findCustomerByPhone(collections, phone) : null;
+  const matchedCustomer = phone && !sharesPhone ? findCustomerByPhone(collections, phone, name) : null;
   if (matchedCustomer) return { id: matchedCustomer.id, name: matchedCustomer.name, writes: [] };
 
   const id = createId();

@@ -5,7 +5,7 @@ import {
   createCustomerFixture,
   createTombstoneFixture,
 } from '@freguesia/domain/fixtures/documentFixtures';
-import { findCustomer } from './customerSelectors';
+import { findCustomer, findCustomerByPhone } from './customerSelectors';
 
 test('findCustomer follows a chain of merges', () => {
   const collections = createCollectionsFixture({
@@ -28,4 +28,20 @@ test('findCustomer returns null for a cycle of merges', () => {
   });
 
   assert.equal(findCustomer(collections, 'a'), null);
+});
+
+const SHARED_PHONE = '5511900000142';
+const HOUSEHOLD = createCollectionsFixture({
+  customers: [
+    createCustomerFixture({ id: 'daughter', name: 'Júlia Souza', phone: SHARED_PHONE, createdAt: 2 }),
+    createCustomerFixture({ id: 'mother', name: 'Ana Souza', phone: SHARED_PHONE, createdAt: 1 }),
+  ],
+});
+
+test('findCustomerByPhone prefers the owner with the same first name', () => {
+  assert.equal(findCustomerByPhone(HOUSEHOLD, SHARED_PHONE, 'julia').id, 'daughter');
+});
+
+test('findCustomerByPhone returns the oldest owner when no first name matches', () => {
+  assert.equal(findCustomerByPhone(HOUSEHOLD, SHARED_PHONE, 'Aninha').id, 'mother');
 });

@@ -1,6 +1,9 @@
+import { groupBy } from '@freguesia/domain/arrays';
 import type { Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
+import { getShortName } from '@freguesia/domain/personName';
+import { normalizeSearchText } from '@freguesia/domain/text';
 import { createDerivedMapSelector } from './incrementalSelector';
 import { findLiveDocument, listLiveDocuments } from './liveDocuments';
 import { memoizeSelector } from './memoizeSelector';
@@ -43,10 +46,19 @@ export function selectCustomers({ customers }: CustomerCollection): readonly Cus
   return listCustomers(customers);
 }
 
-const indexCustomersByPhone = memoizeSelector(
-  (customers: readonly Customer[]) => new Map(customers.map((customer) => [customer.phone, customer])),
+const groupCustomersByPhone = memoizeSelector((customers: readonly Customer[]) =>
+  groupBy(customers, (customer) => customer.phone),
 );
 
-export function findCustomerByPhone(collections: CustomerCollection, phone: string): Customer | null {
-  return indexCustomersByPhone(selectCustomers(collections)).get(phone) ?? null;
+/** Oldest first. People of one household can share a phone. */
+export function listPhoneOwners(collections: CustomerCollection, phone: string): Customer[] {
+  const owners = groupCustomersByPhone(selectCustomers(collections)).get(phone) ?? [];
+  return [...owners].sort((left, right) => left.createdAt - right.createdAt);
+}
+
+/** Returns the owner of `phone` who has the first name in `name`, or else the oldest. */
+export function findCustomerByPhone(collections: CustomerCollection, phone: string, name: string): Customer | null {
+  const getNameKey = (fullName: string): string => normalizeSearchText(getShortName(fullName));
+  const owners = listPhoneOwners(collections, phone);
+  return owners.find((owner) => getNameKey(owner.name) === getNameKey(name)) ?? owners[0] ?? null;
 }

@@ -15,7 +15,7 @@ type SalesDiff = MapDiff<StoredDocument<'sales'>>;
 /** Each group is sorted newest first, and none is empty. An unchanged group keeps its array, so selectors memoize on it. */
 export type SaleGroups = ReadonlyMap<string, readonly Sale[]>;
 
-export const NO_SALES: readonly Sale[] = [];
+const NO_SALES: readonly Sale[] = [];
 const NO_GROUPS: SaleGroups = new Map();
 
 export function compareSalesNewestFirst(left: Sale, right: Sale): number {

@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST } from '@freguesia/dev/devSettings';
 import { createEmulatorServices } from '@freguesia/dev/emulatorServices';
 import { waitUntil } from '@freguesia/dev/simulation/delay';
-import { buildPaymentDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildPaymentDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { INITIAL_ACCOUNT_DATA } from '@freguesia/dev/simulation/simulationBackend';
 import { createMemoryNetwork } from '@freguesia/dev/standIns/memoryNetwork';
 import { createMemoryStorage } from '@freguesia/dev/standIns/memoryStorage';

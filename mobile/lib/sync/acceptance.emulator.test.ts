@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { waitUntil } from '@freguesia/dev/simulation/delay';
 import { createEmulatorBackend } from '@freguesia/dev/simulation/emulatorBackend';
 import { startEmulatorPhone, type EmulatorPhone } from '@freguesia/dev/simulation/emulatorPhone';
-import { buildConversionDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildConversionDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/testing/mutationDrafts';
 import type { SimulatedCollection, SimulationBackend } from '@freguesia/dev/simulation/simulationBackend';
 import { getPaidCents, listQueueStatuses, recordValues } from '@freguesia/dev/simulation/syncObservers';
 

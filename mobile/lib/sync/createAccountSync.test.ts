@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildCustomerDraft, buildPaymentDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildCustomerDraft, buildPaymentDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { ACCOUNT_ID, createSyncHarness } from '@freguesia/dev/simulation/syncHarness';
 import { listQueueStatuses } from '@freguesia/dev/simulation/syncObservers';
 

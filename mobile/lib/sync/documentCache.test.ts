@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildPaymentDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildPaymentDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { ACCOUNT_ID, createSyncHarness } from '@freguesia/dev/simulation/syncHarness';
 import { getPaidCents } from '@freguesia/dev/simulation/syncObservers';
 import { createMemoryStorage } from '@freguesia/dev/standIns/memoryStorage';

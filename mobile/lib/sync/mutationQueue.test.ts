@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
-import { buildCustomerDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildCustomerDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { ACCOUNT_ID, createSyncHarness } from '@freguesia/dev/simulation/syncHarness';
 import { listQueueStatuses } from '@freguesia/dev/simulation/syncObservers';
 import { createMemoryStorage } from '@freguesia/dev/standIns/memoryStorage';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { waitForever } from '@freguesia/dev/simulation/delay';
-import { buildCustomerDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/simulation/mutationDrafts';
+import { buildCustomerDraft, buildPaymentDraft, buildSaleDraft } from '@freguesia/dev/testing/mutationDrafts';
 import { ACCOUNT_ID, createSyncHarness } from '@freguesia/dev/simulation/syncHarness';
 import { getPaidCents, listQueueStatuses, recordValues } from '@freguesia/dev/simulation/syncObservers';
 import { createMemoryStorage } from '@freguesia/dev/standIns/memoryStorage';

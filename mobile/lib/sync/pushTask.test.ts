@@ -7,7 +7,7 @@ import {
   buildPaymentDraft,
   buildRenameDraft,
   buildSaleDraft,
-} from '@freguesia/dev/simulation/mutationDrafts';
+} from '@freguesia/dev/testing/mutationDrafts';
 import { ACCOUNT_ID, createSyncHarness } from '@freguesia/dev/simulation/syncHarness';
 import { getPaidCents, listQueueStatuses } from '@freguesia/dev/simulation/syncObservers';
 import { createMemoryStorage } from '@freguesia/dev/standIns/memoryStorage';
