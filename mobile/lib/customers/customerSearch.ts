@@ -57,7 +57,7 @@ export function filterByQuery<Entry extends Pick<SearchKeys, 'searchText'>>(
 ): readonly Entry[] {
   const wordMatches = filterBySearchText(entries, query);
   const phoneDigits = getPhoneDigits(query);
-  if (!phoneDigits) return wordMatches;
+  if (!phoneDigits || phoneDigits === query) return wordMatches;
   const wordMatchSet = new Set(wordMatches);
   return entries.filter((entry) => wordMatchSet.has(entry) || entry.searchText.includes(phoneDigits));
 }

@@ -1,11 +1,12 @@
 import { getMonthPeriod, isInPeriod, type CalendarDate } from '@freguesia/domain/calendarDate';
-import type { Collections } from '@freguesia/domain/documents/collections';
+import type { Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
+import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import { ALL_TIME } from '@freguesia/domain/sales/ledgerTotals';
 import { getSaleStatus } from '@freguesia/domain/sales/saleBalance';
 import { compareText, filterBySearchText, normalizeSearchText } from '@freguesia/domain/text';
 import { findCustomer, getCustomerName } from '../selectors/customerSelectors';
-import { createSortedListSelector } from '../selectors/incrementalSelector';
+import { createDerivedMapSelector, createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectMonthSales } from '../selectors/monthSelectors';
 import { selectSalesByDate, type SaleCollections } from '../selectors/saleSelectors';
@@ -67,6 +68,16 @@ const selectMatchingDays = createSortedListSelector(
   (left, right) => compareText(right.date, left.date),
 );
 
+const selectOpenSales = createDerivedMapSelector((document: StoredDocument<'sales'>) =>
+  !isTombstone(document) && getSaleStatus(document) === 'open' ? document : undefined,
+);
+
+/** Returns the smallest memoized map that has every match of `filter`, so that no other sale is sorted. */
+function selectCandidateSales(sales: Collections['sales'], filter: SalesFilter): Collections['sales'] {
+  if (filter.status === 'open') return selectOpenSales(sales);
+  return isSearching(filter) ? sales : selectMonthSales(sales, filter.monthDate);
+}
+
 function isSearching({ query }: SalesFilter): boolean {
   return query.trim() !== '';
 }
@@ -78,7 +89,7 @@ export function coversEveryMonth(filter: SalesFilter): boolean {
 /** Returns the sales and opening balances that match the filter, newest day first. */
 export function listSalesByDay({ sales, customers }: SaleCollections, filter: SalesFilter): readonly SalesOfDay[] {
   const { startDate, endDate } = coversEveryMonth(filter) ? ALL_TIME : getMonthPeriod(filter.monthDate);
-  const candidateSales = coversEveryMonth(filter) ? sales : selectMonthSales(sales, filter.monthDate);
+  const salesByDate = selectSalesByDate(selectCandidateSales(sales, filter));
   const matchesCustomer = isSearching(filter) ? selectCustomerPredicate(customers, filter.query) : null;
-  return selectMatchingDays(selectSalesByDate(candidateSales), startDate, endDate, filter.status, matchesCustomer);
+  return selectMatchingDays(salesByDate, startDate, endDate, filter.status, matchesCustomer);
 }
