@@ -4,9 +4,19 @@ import type { Write } from '@freguesia/domain/writes/write';
 import type { SyncState } from '@freguesia/mobile/lib/sync/syncState';
 import { describeAction, getMaxPaymentCents, sumPaymentCents, type LoggedAction } from './actionLog';
 
+/** A payment over several sales shows on all of them or on none, so a conflict on one sale reaches the others. */
+function listLinkedDocumentIds(action: LoggedAction, actions: readonly LoggedAction[]): string[] {
+  const documentIds = action.writes.map(({ documentId }) => documentId);
+  const linkedSaleIds = actions
+    .filter(({ phoneIndex }) => phoneIndex === action.phoneIndex)
+    .map(({ payments }) => payments.map(({ saleId }) => saleId))
+    .filter((saleIds) => saleIds.some((saleId) => documentIds.includes(saleId)));
+  return [...documentIds, ...linkedSaleIds.flat()];
+}
+
 /** Returns whether another action can legitimately keep the result of `action` off its phone's screen. */
 function hasConflictingAction(action: LoggedAction, actions: readonly LoggedAction[]): boolean {
-  const documentIds = action.writes.map(({ documentId }) => documentId);
+  const documentIds = listLinkedDocumentIds(action, actions);
   const removesPayment = (write: Write): boolean =>
     write.type === 'saleCommand' && write.command.name === 'removePayment';
   return actions.some(({ writes, phoneIndex, status }) =>
