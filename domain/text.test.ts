@@ -7,6 +7,7 @@ import {
   formatCount,
   formatInteger,
   formatList,
+  insertNonBreakingSpaces,
   normalizeSearchText,
   slugifyText,
 } from './text';
@@ -16,6 +17,7 @@ for (const [formatInput, input, expected] of [
   [normalizeSearchText, 'CONCEIÇÃO', 'conceicao'],
   [normalizeSearchText, 'Le\u0301ia', 'leia'],
   [normalizeSearchText, 'D’Ávila', "d'avila"],
+  [insertNonBreakingSpaces, 'Kit 2 loções 400 ml', 'Kit 2 loções 400\u00a0ml'],
   [slugifyText, ' Márcia & Cia. 💄', 'marcia-cia'],
   [formatInteger, 999, '999'],
   [formatInteger, 1_234_567, '1.234.567'],

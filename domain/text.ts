@@ -12,6 +12,13 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
+/** Matches "400 ml", "há 3 dias", "9 de jan", "em 3x" and the space before a separator dot. */
+const UNBREAKABLE_PHRASE_PATTERN = /(há )?\d+ (ml|g|kg|L|h|min|dias?|mês|meses|de [a-z]{3})\b|em \d+x| ·/g;
+
+export function insertNonBreakingSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PHRASE_PATTERN, (phrase) => phrase.replace(/ /g, '\u00a0'));
+}
+
 export function removeDiacritics(text: string): string {
   return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
 }

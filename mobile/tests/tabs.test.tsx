@@ -1,4 +1,4 @@
-import { createCustomerFixture } from '@freguesia/domain/fixtures/documentFixtures';
+import { createCustomerFixture, createSaleFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
 import { pressControl } from './support/userActions';
@@ -6,6 +6,15 @@ import { pressControl } from './support/userActions';
 function addServerCustomer(app) {
   const { id, ...fields } = createCustomerFixture({ name: 'Lia Duarte' });
   return app.applyChange(() => app.server.writeDocument(app.accountId, 'customers', id, fields));
+}
+
+function addServerSale(app) {
+  const { id, ...fields } = createSaleFixture();
+  return app.applyChange(() => app.server.writeDocument(app.accountId, 'sales', id, fields));
+}
+
+function renderCustomerList() {
+  return renderApp({ scenario: 'empty', route: '/customers', accountData: { customers: [createCustomerFixture()] } });
 }
 
 test('the selected tab shows a change at once', async () => {
@@ -25,4 +34,22 @@ test('a tab shows a change that was made while it was hidden', async () => {
   await pressControl('Clientes', 'tab');
 
   expect(screen.getByText('Lia Duarte')).toBeOnTheScreen();
+});
+
+test("a customer's row shows the balance of a new sale at once", async () => {
+  const app = await renderCustomerList();
+
+  await addServerSale(app);
+
+  expect(screen.getByText('R$ 100,00')).toBeOnTheScreen();
+});
+
+test("a customer's row shows the balance of a sale that was made while her tab was hidden", async () => {
+  const app = await renderCustomerList();
+  await pressControl('Catálogo', 'tab');
+  await addServerSale(app);
+
+  await pressControl('Clientes', 'tab');
+
+  expect(screen.getByText('R$ 100,00')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { buildProductUrl } from '@freguesia/domain/storeUrls';
+import { insertNonBreakingSpaces } from '@freguesia/domain/text';
 import type { VNode } from 'preact';
 import { selectCartProduct } from '../cart';
 import type { StoreProduct } from '../storeApi';
@@ -52,7 +53,7 @@ function ProductTile({ site, profile, product, isPhotoLazy }: ProductTileProps):
         <Photo url={product.thumbnailUrl} isLazy={isPhotoLazy} />
         {product.originalPriceCents !== null && <span className="offer-badge">Oferta</span>}
         <p className="eyebrow">{product.brand ?? product.category}</p>
-        <p className="tile-name">{product.name}</p>
+        <p className="tile-name">{insertNonBreakingSpaces(product.name)}</p>
         <Price product={product} />
       </a>
       <div className="tile-overlay">

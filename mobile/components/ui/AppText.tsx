@@ -1,3 +1,4 @@
+import { insertNonBreakingSpaces } from '@freguesia/domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fonts, MAX_FONT_SCALE, textVariants, type ColorName, type TextVariant } from '../../lib/theme';
@@ -6,13 +7,6 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-}
-
-/** Matches "400 ml", "há 3 dias", "9 de jan", "em 3x" and the space before a separator dot. */
-const UNBREAKABLE_PHRASE_PATTERN = /(há )?\d+ (ml|g|kg|L|min|dias?|mês|meses|de [a-z]{3})\b|em \d+x| ·/g;
-
-function insertNonBreakingSpaces(text: string): string {
-  return text.replace(UNBREAKABLE_PHRASE_PATTERN, (phrase) => phrase.replace(/ /g, '\u00a0'));
 }
 
 export function AppText({
