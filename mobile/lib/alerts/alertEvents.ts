@@ -10,8 +10,7 @@ import { routes } from '../routes';
 import type { Catalog } from '../selectors/catalogSelectors';
 import { findCustomer, selectCustomers } from '../selectors/customerSelectors';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
-import { selectCustomerBalance } from '../selectors/totalSelectors';
+import { selectOpenBalances } from '../selectors/totalSelectors';
 
 export type AlertKind = 'birthday' | 'instalmentToday' | 'instalmentTomorrow' | 'repurchase';
 
@@ -72,11 +71,8 @@ export function* iterateAlertEvents(
 ): Generator<AlertEvent> {
   if (toggles.birthdayAlertsEnabled) yield* listBirthdayEvents(selectCustomers(collections), startDate);
   if (toggles.instalmentAlertsEnabled) {
-    for (const [customerId, customerSales] of selectSalesByCustomer(collections)) {
-      const { receivables } = selectCustomerBalance(customerSales, today);
-      if (receivables.length > 0)
-        yield* listInstalmentEvents(receivables, findCustomer(collections, customerId), startDate);
-    }
+    for (const [customerId, { receivables }] of selectOpenBalances(collections, today))
+      yield* listInstalmentEvents(receivables, findCustomer(collections, customerId), startDate);
   }
   if (toggles.repurchaseAlertsEnabled) {
     for (const state of selectRepurchaseStates(collections, catalog, today).values())

@@ -63,9 +63,13 @@ function filterByFacet(
 ): readonly SearchEntry[] {
   if (label === null) return entries;
   const key = normalizeSearchText(label);
-  const distinctLabels = new Set(entries.map(({ product }) => product[field]));
-  const spellings = Array.from(distinctLabels).filter((text) => text !== null && normalizeSearchText(text) === key);
-  return entries.filter(({ product }) => spellings.includes(product[field]));
+  const keysBySpelling = new Map<string, string>();
+  return entries.filter(({ product }) => {
+    const spelling = product[field];
+    if (spelling === null) return false;
+    if (!keysBySpelling.has(spelling)) keysBySpelling.set(spelling, normalizeSearchText(spelling));
+    return keysBySpelling.get(spelling) === key;
+  });
 }
 
 /** Memoized, so that a keystroke only matches the query. */

@@ -1,13 +1,12 @@
 import type { CalendarDate } from '@freguesia/domain/calendarDate';
-import type { Sale } from '@freguesia/domain/documents/sale';
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateToReceiveCents } from '@freguesia/domain/sales/ledgerTotals';
 import { getInstalmentStatus } from '@freguesia/domain/sales/saleBalance';
 import { compareText, formatCount, formatInteger } from '@freguesia/domain/text';
 import { createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
-import { selectSalesByCustomer, type SaleCollections } from '../selectors/saleSelectors';
-import { selectCustomerBalance, type CustomerBalance } from '../selectors/totalSelectors';
+import type { SaleCollections } from '../selectors/saleSelectors';
+import { selectOpenBalances, type CustomerBalance } from '../selectors/totalSelectors';
 import { describeDueDate } from './saleLabels';
 
 export interface Debtor {
@@ -22,10 +21,7 @@ export interface Debtors {
 }
 
 const sortDebtors = createSortedListSelector(
-  (customerSales: readonly Sale[], customerId, today: CalendarDate): Debtor[] => {
-    const balance = selectCustomerBalance(customerSales, today);
-    return balance.toReceiveCents > 0 ? [{ customerId, balance }] : [];
-  },
+  (balance: CustomerBalance, customerId): Debtor[] => [{ customerId, balance }],
   (left, right) =>
     right.balance.toReceiveCents - left.balance.toReceiveCents || compareText(left.customerId, right.customerId),
 );
@@ -36,7 +32,7 @@ const partitionDebtors = memoizeSelector((debtors: readonly Debtor[]): Debtors =
 }));
 
 export function selectDebtors(collections: SaleCollections, today: CalendarDate): Debtors {
-  return partitionDebtors(sortDebtors(selectSalesByCustomer(collections), today));
+  return partitionDebtors(sortDebtors(selectOpenBalances(collections, today)));
 }
 
 /** "14 clientes · 3 em atraso". */

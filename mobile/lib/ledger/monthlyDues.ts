@@ -2,8 +2,8 @@ import { getMonthStartDate, type CalendarDate } from '@freguesia/domain/calendar
 import { getInstalmentStatus } from '@freguesia/domain/sales/saleBalance';
 import { compareText } from '@freguesia/domain/text';
 import { createTotalsSelector } from '../selectors/incrementalSelector';
-import { selectSalesByCustomer, type SaleCollections, type SaleGroups } from '../selectors/saleSelectors';
-import { selectCustomerBalance } from '../selectors/totalSelectors';
+import type { SaleCollections } from '../selectors/saleSelectors';
+import { selectOpenBalances, type OpenBalances } from '../selectors/totalSelectors';
 
 export interface MonthlyDue {
   /** The first date of the month. */
@@ -11,10 +11,10 @@ export interface MonthlyDue {
   amountCents: number;
 }
 
-const selectDueCentsByMonth = createTotalsSelector((salesByCustomer: SaleGroups, today: CalendarDate) => {
+const selectDueCentsByMonth = createTotalsSelector((openBalances: OpenBalances, today: CalendarDate) => {
   const centsByMonth: Record<CalendarDate, number> = {};
-  for (const customerSales of salesByCustomer.values()) {
-    for (const { instalment } of selectCustomerBalance(customerSales, today).receivables) {
+  for (const { receivables } of openBalances.values()) {
+    for (const { instalment } of receivables) {
       if (getInstalmentStatus(instalment, today) === 'overdue') continue;
       const monthDate = getMonthStartDate(instalment.dueDate);
       centsByMonth[monthDate] = (centsByMonth[monthDate] ?? 0) + instalment.balanceCents;
@@ -25,7 +25,7 @@ const selectDueCentsByMonth = createTotalsSelector((salesByCustomer: SaleGroups,
 
 /** Returns what falls due from `today` on, by month, earliest first. */
 export function listMonthlyDues(collections: SaleCollections, today: CalendarDate): MonthlyDue[] {
-  return Object.entries(selectDueCentsByMonth(selectSalesByCustomer(collections), today))
+  return Object.entries(selectDueCentsByMonth(selectOpenBalances(collections, today), today))
     .map(([monthDate, amountCents]) => ({ monthDate, amountCents }))
     .filter(({ amountCents }) => amountCents > 0)
     .sort((left, right) => compareText(left.monthDate, right.monthDate));

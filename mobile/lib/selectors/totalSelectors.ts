@@ -9,11 +9,11 @@ import {
   type PeriodTotals,
   type Receivable,
 } from '@freguesia/domain/sales/ledgerTotals';
-import { createTotalsSelector } from './incrementalSelector';
+import { createDerivedMapSelector, createTotalsSelector } from './incrementalSelector';
 import { listLiveDocuments } from './liveDocuments';
 import { memoizeSelector } from './memoizeSelector';
 import { selectMonthSales } from './monthSelectors';
-import { selectSalesByCustomer, type SaleCollections, type SaleGroups } from './saleSelectors';
+import { selectSalesByCustomer, type SaleCollections } from './saleSelectors';
 
 interface UnpaidTotals {
   toReceiveCents: number;
@@ -24,6 +24,9 @@ export interface CustomerBalance extends UnpaidTotals {
   /** Oldest due date first. */
   receivables: Receivable[];
 }
+
+/** By customer id. */
+export type OpenBalances = ReadonlyMap<string, CustomerBalance>;
 
 export type MonthTotals = PeriodTotals & UnpaidTotals;
 
@@ -38,12 +41,24 @@ export const selectCustomerBalance = memoizeSelector(
   },
 );
 
+const deriveOpenBalances = createDerivedMapSelector(
+  (customerSales: readonly Sale[], _customerId, today: CalendarDate) => {
+    const balance = selectCustomerBalance(customerSales, today);
+    return balance.toReceiveCents > 0 ? balance : undefined;
+  },
+);
+
+/** Returns the balance of each customer who owes, deleted ones included. */
+export function selectOpenBalances(collections: SaleCollections, today: CalendarDate): OpenBalances {
+  return deriveOpenBalances(selectSalesByCustomer(collections), today);
+}
+
 const selectPeriodTotals = createTotalsSelector((sales: SaleCollections['sales'], monthDate: CalendarDate) =>
   calculatePeriodTotals(listLiveDocuments(sales), getMonthPeriod(monthDate)),
 );
 
-const selectUnpaidTotals = createTotalsSelector((salesByCustomer: SaleGroups, today: CalendarDate): UnpaidTotals => {
-  const balances = [...salesByCustomer.values()].map((sales) => selectCustomerBalance(sales, today));
+const selectUnpaidTotals = createTotalsSelector((openBalances: OpenBalances): UnpaidTotals => {
+  const balances = [...openBalances.values()];
   return {
     toReceiveCents: sumBy(balances, (balance) => balance.toReceiveCents),
     overdueCents: sumBy(balances, (balance) => balance.overdueCents),
@@ -58,6 +73,6 @@ export function calculateMonthTotals(
 ): MonthTotals {
   return {
     ...selectPeriodTotals(selectMonthSales(collections.sales, monthDate), monthDate),
-    ...selectUnpaidTotals(selectSalesByCustomer(collections), today),
+    ...selectUnpaidTotals(selectOpenBalances(collections, today)),
   };
 }

@@ -3,7 +3,6 @@ import { splitCalendarDate, type CalendarDate } from '@freguesia/domain/calendar
 import type { Collections } from '@freguesia/domain/documents/collections';
 import type { Customer } from '@freguesia/domain/documents/customer';
 import type { Order } from '@freguesia/domain/documents/order';
-import type { Sale } from '@freguesia/domain/documents/sale';
 import type { Receivable } from '@freguesia/domain/sales/ledgerTotals';
 import { compareText } from '@freguesia/domain/text';
 import { selectRepurchaseStates, type RepurchaseState } from '../repurchase/purchaseSelectors';
@@ -13,8 +12,12 @@ import { selectCustomers } from '../selectors/customerSelectors';
 import { createDerivedMapSelector, createSortedListSelector } from '../selectors/incrementalSelector';
 import { memoizeSelector } from '../selectors/memoizeSelector';
 import { selectOrders } from '../selectors/orderSelectors';
-import { selectSalesByCustomer } from '../selectors/saleSelectors';
-import { calculateMonthTotals, selectCustomerBalance, type MonthTotals } from '../selectors/totalSelectors';
+import {
+  calculateMonthTotals,
+  selectOpenBalances,
+  type CustomerBalance,
+  type MonthTotals,
+} from '../selectors/totalSelectors';
 
 export interface BirthdayEntry {
   customer: Customer;
@@ -41,8 +44,8 @@ const listBirthdays = memoizeSelector((customers: readonly Customer[], today: Ca
 });
 
 const selectReceivablesDueByToday = createSortedListSelector(
-  (customerSales: readonly Sale[], _customerId, today: CalendarDate) =>
-    selectCustomerBalance(customerSales, today).receivables.filter(({ instalment }) => instalment.dueDate <= today),
+  ({ receivables }: CustomerBalance, _customerId, today: CalendarDate) =>
+    receivables.filter(({ instalment }) => instalment.dueDate <= today),
   (left, right) =>
     compareText(right.instalment.dueDate, left.instalment.dueDate) ||
     left.sale.createdAt - right.sale.createdAt ||
@@ -59,7 +62,7 @@ export const selectTodayData = memoizeSelector(
     totals: calculateMonthTotals(collections, today, today),
     newOrders: selectOrders(collections, 'new'),
     birthdays: listBirthdays(selectCustomers(collections), today),
-    dueReceivables: selectReceivablesDueByToday(selectSalesByCustomer(collections), today),
+    dueReceivables: selectReceivablesDueByToday(selectOpenBalances(collections, today), today),
     repurchaseCards: listRepurchaseCards(collections, catalog, today, 'due'),
     hasReminders: selectStatesWithReminders(selectRepurchaseStates(collections, catalog, today)).size > 0,
   }),
