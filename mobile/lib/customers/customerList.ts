@@ -28,9 +28,7 @@ export function groupByInitial<Entry extends SearchKeys>(entries: readonly Entry
   return Array.from(entriesByInitial, ([title, items]) => ({ title, items }));
 }
 
-const selectGroupsByInitial = memoizeSelector((entries: readonly IndexedCustomer[], query: string) =>
-  groupByInitial(filterByQuery(entries, query)),
-);
+const selectGroupsByInitial = memoizeSelector((entries: readonly IndexedCustomer[]) => groupByInitial(entries));
 
 function groupByPurchaseMonth(
   collections: Collections,
@@ -53,6 +51,33 @@ function sortByTotalBought(collections: Collections, entries: readonly IndexedCu
     .map(({ entry }) => entry);
 }
 
+/** Memoized, so that a keystroke only matches the query. */
+const selectSortedGroups = memoizeSelector(
+  (
+    collections: Collections,
+    catalog: Catalog,
+    today: CalendarDate,
+    filter: CustomerFilter,
+    sort: CustomerSort,
+  ): ListGroup<IndexedCustomer>[] => {
+    const entries = filterCustomers(collections, catalog, today, filter);
+    switch (sort) {
+      case 'name':
+        return selectGroupsByInitial(entries);
+      case 'latestPurchase':
+        return groupByPurchaseMonth(collections, entries);
+      case 'totalBought':
+        return [{ title: 'Quem mais comprou', items: sortByTotalBought(collections, entries) }];
+    }
+  },
+);
+
+const searchGroups = memoizeSelector((groups: ListGroup<IndexedCustomer>[], query: string) =>
+  groups
+    .map(({ title, items }) => ({ title, items: [...filterByQuery(items, query)] }))
+    .filter(({ items }) => items.length > 0),
+);
+
 /** Ties stay in name order. The groups hold no figures: each visible row selects its own. */
 export function listCustomerGroups(
   collections: Collections,
@@ -60,13 +85,5 @@ export function listCustomerGroups(
   today: CalendarDate,
   { filter, sort, query }: CustomerListOptions,
 ): ListGroup<IndexedCustomer>[] {
-  const entries = filterCustomers(collections, catalog, today, filter);
-  switch (sort) {
-    case 'name':
-      return selectGroupsByInitial(entries, query);
-    case 'latestPurchase':
-      return groupByPurchaseMonth(collections, filterByQuery(entries, query));
-    case 'totalBought':
-      return [{ title: 'Quem mais comprou', items: sortByTotalBought(collections, filterByQuery(entries, query)) }];
-  }
+  return searchGroups(selectSortedGroups(collections, catalog, today, filter, sort), query);
 }
