@@ -46,7 +46,7 @@ test('the weekly summary has only the figures when the reply is empty', async ()
   expect(screen.getByLabelText('Mensagem')).toHaveProp('value', FIGURES_TEXT);
 });
 
-test('the weekly summary asks the server to omit the figures', async () => {
+test('the weekly summary makes one assist call of kind weekly', async () => {
   const app = await openWeeklySummary();
 
   expect(app.functionCalls).toMatchObject([{ request: { kind: 'weekly' } }]);
