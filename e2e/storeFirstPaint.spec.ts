@@ -1,5 +1,6 @@
 import { seedAccount } from '@freguesia/dev/testing/seedAccount';
 import { CANDLE, createStoreFixture } from '@freguesia/dev/testing/storeFixtures';
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { addToCart, getProductTile, getProductTiles, searchStore } from './support/storePage';
 import { getStoreUrl } from './support/testEnvironment';
@@ -20,12 +21,25 @@ test.beforeAll(async () => {
   storeUrl = getStoreUrl((await seedAccount(createStoreFixture({ ownProducts }, []))).storeSlug);
 });
 
-test('the tiles of the first paint stay where they are when the others are inserted', async ({ page }) => {
+/** Holds back the work that follows the first paint, until a `releaseframe` event. */
+async function openFirstPaint(page: Page) {
   await page.addInitScript(() => {
     window.requestAnimationFrame = (callback) => window.addEventListener('releaseframe', callback);
   });
   await page.goto(storeUrl);
   await expect(getProductTiles(page)).toHaveCount(6);
+}
+
+test('the cart works at the first paint', async ({ page }) => {
+  await openFirstPaint(page);
+
+  await addToCart(page, 'Vela 1');
+
+  await expect(page.getByRole('link', { name: 'Ver carrinho · 1 item' })).toBeVisible();
+});
+
+test('the tiles of the first paint stay where they are when the others are inserted', async ({ page }) => {
+  await openFirstPaint(page);
   const initialBox = await getProductTiles(page).nth(5).boundingBox();
 
   await page.evaluate(() => window.dispatchEvent(new Event('releaseframe')));
@@ -40,6 +54,15 @@ test('a product below the first screen goes into the cart', async ({ page }) => 
   await addToCart(page, LAST_PRODUCT_NAME);
 
   await expect(page.getByRole('link', { name: 'Ver carrinho · 1 item' })).toBeVisible();
+});
+
+test('a product below the first screen shows its quantity on the next visit', async ({ page }) => {
+  await page.goto(storeUrl);
+  await addToCart(page, LAST_PRODUCT_NAME, 2);
+
+  await page.goto(`${storeUrl}?busca=vela`);
+
+  await expect(getProductTile(page, LAST_PRODUCT_NAME).locator('.stepper')).toHaveText('2');
 });
 
 test('a search shows the products below the first screen, with markup in a name as text', async ({ page }) => {

@@ -6,7 +6,7 @@ import { subscribeToCart } from './cartStore';
 import { getElement, listElements, setText } from './dom';
 import { bindRepeatOrder } from './repeatOrder';
 import { readShopperState } from './shopperStorage';
-import { renderCartSteppers } from './steppers';
+import { labelStepper, renderCartSteppers } from './steppers';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -32,6 +32,7 @@ function renderRows(lines: readonly CartLine[]): void {
   for (const line of lines) {
     const row = rowsByProductRef.get(line.productRef) ?? appendRow(line);
     row.dataset.product = JSON.stringify(line);
+    labelStepper(row, line.name);
     setText(getElement('.line-name', row), line.name);
     setText(getElement('.line-detail', row), formatMoney(line.quantity * line.unitPriceCents));
   }

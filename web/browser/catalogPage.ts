@@ -1,8 +1,7 @@
 import { bindCart } from './cartView';
-import { areDeferredTilesOffscreen, insertDeferredTiles } from './deferredTiles';
+import { areDeferredTilesOffscreen, completeProductGrid } from './deferredTiles';
 import { getElement, runAfterNextPaint } from './dom';
 import { bindLiveSearch } from './liveSearch';
-import { readShopperState } from './shopperStorage';
 import { bindCartSteppers } from './steppers';
 
 function scrollToSelectedCategory(): void {
@@ -13,15 +12,9 @@ function scrollToSelectedCategory(): void {
   chips.scrollLeft = selectedChip.offsetLeft - (chips.clientWidth - selectedChip.clientWidth) / 2;
 }
 
-function completePage(): void {
-  insertDeferredTiles();
-  bindCart();
-  performance.mark('cart-ready');
-}
-
 bindCartSteppers();
+bindCart();
 bindLiveSearch();
 scrollToSelectedCategory();
-// With an empty cart, `completePage` moves nothing on a phone's first screen, so that screen is painted first.
-if (areDeferredTilesOffscreen() && readShopperState().lines.length === 0) runAfterNextPaint(completePage);
-else completePage();
+if (areDeferredTilesOffscreen()) runAfterNextPaint(completeProductGrid);
+else completeProductGrid();

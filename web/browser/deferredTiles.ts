@@ -1,3 +1,6 @@
+import { readShopperState } from './shopperStorage';
+import { renderCartSteppers } from './steppers';
+
 /** The viewports that the initial tiles of `ProductGrid` overflow. */
 const PHONE_MEDIA_QUERY = '(max-width: 599px) and (max-height: 1000px)';
 
@@ -7,8 +10,15 @@ export function areDeferredTilesOffscreen(): boolean {
   return navigation?.type === 'navigate' && matchMedia(PHONE_MEDIA_QUERY).matches;
 }
 
+/** Adds what a newly parsed `ProductGrid` lacks: its deferred tiles and the cart's quantities. */
+export function completeProductGrid(): void {
+  insertDeferredTiles();
+  const { lines } = readShopperState();
+  if (lines.length > 0) renderCartSteppers(lines);
+}
+
 /** Replaces the `noscript` of `ProductGrid` with the markup that the server rendered in it. */
-export function insertDeferredTiles(): void {
+function insertDeferredTiles(): void {
   const noscript = document.getElementById('deferred-tiles');
   if (!noscript) return;
   // It holds elements when it comes from `DOMParser`, and otherwise their source, which Safari's `innerHTML` escapes.

@@ -1,10 +1,8 @@
 import { buildQueryPath } from '../storePaths';
-import { insertDeferredTiles } from './deferredTiles';
+import { completeProductGrid } from './deferredTiles';
 import { getElement } from './dom';
 import { fetchText } from './fetchText';
 import { basePath, storeSlug } from './pageSettings';
-import { readShopperState } from './shopperStorage';
-import { renderCartSteppers } from './steppers';
 import { showToast } from './toast';
 
 const DEBOUNCE_MS = 250;
@@ -48,7 +46,6 @@ async function showResults(searchText: string): Promise<void> {
   for (const selector of RESULT_SELECTORS) {
     getElement(selector).replaceChildren(...Array.from(getElement(selector, resultPage).childNodes));
   }
-  insertDeferredTiles();
-  renderCartSteppers(readShopperState().lines);
+  completeProductGrid();
   history.replaceState(null, '', path);
 }

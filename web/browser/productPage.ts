@@ -13,7 +13,7 @@ function bindPurchaseBar(): void {
   let selectedQuantity = 1;
   const selectQuantity = (quantity: number): void => {
     selectedQuantity = Math.min(Math.max(quantity, 1), MAX_ORDER_QUANTITY);
-    renderStepper(addControls, product.name, selectedQuantity);
+    renderStepper(addControls, selectedQuantity);
   };
 
   selectQuantity(1);

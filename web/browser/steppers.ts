@@ -1,6 +1,7 @@
 // A stepper inside a `data-product` element edits that product's line in the cart.
 
 import { getQuantity, type CartLine, type CartProduct } from '../cart';
+import { formatStepperLabels } from '../stepperLabels';
 import { changeQuantity } from './cartStore';
 import { delegateClick, getElement, listElements, setText } from './dom';
 
@@ -9,18 +10,21 @@ export function readProduct(element: HTMLElement): CartProduct {
   return JSON.parse(element.closest<HTMLElement>('[data-product]')?.dataset.product ?? '');
 }
 
-export function renderStepper(container: HTMLElement, productName: string, quantity: number): void {
+export function renderStepper(container: HTMLElement, quantity: number): void {
   const stepper = getElement('.stepper', container);
   stepper.classList.toggle('active', quantity > 0);
   setText(getElement('span', stepper), quantity > 0 ? String(quantity) : '');
-  getElement('[data-step="-1"]', stepper).setAttribute('aria-label', `Diminuir ${productName}`);
-  getElement('[data-step="1"]', stepper).setAttribute('aria-label', `Adicionar ${productName}`);
+}
+
+export function labelStepper(container: HTMLElement, productName: string): void {
+  const labels = formatStepperLabels(productName);
+  getElement('[data-step="-1"]', container).setAttribute('aria-label', labels.decrement);
+  getElement('[data-step="1"]', container).setAttribute('aria-label', labels.increment);
 }
 
 export function renderCartSteppers(lines: readonly CartLine[]): void {
   for (const container of listElements('[data-product]')) {
-    const { productRef, name } = readProduct(container);
-    renderStepper(container, name, getQuantity(lines, productRef));
+    renderStepper(container, getQuantity(lines, readProduct(container).productRef));
   }
 }
 

@@ -22,7 +22,7 @@ export function CartLines(): VNode {
             <p className="line-name" />
             <p className="line-detail" />
           </div>
-          <Stepper />
+          <Stepper productName="" />
         </li>
       </template>
     </>

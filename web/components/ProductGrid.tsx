@@ -57,7 +57,7 @@ function ProductTile({ site, profile, product, isPhotoLazy }: ProductTileProps):
         <Price product={product} />
       </a>
       <div className="tile-overlay">
-        <Stepper />
+        <Stepper productName={product.name} />
       </div>
     </div>
   );

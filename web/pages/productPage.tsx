@@ -76,13 +76,13 @@ function PurchaseBar({ site, profile, product }: StoreProps & { product: StorePr
   return (
     <div className="purchase-bar">
       <div id="add-controls">
-        <Stepper />
+        <Stepper productName={product.name} />
         <button id="add-button" type="button" className="button">
           Adicionar ao carrinho
         </button>
       </div>
       <div id="edit-controls" data-product={JSON.stringify(selectCartProduct(product))} hidden>
-        <Stepper />
+        <Stepper productName={product.name} />
         <a id="view-cart-link" className="button" href={buildCartPath(site.basePath, profile.storeSlug)}>
           <Icon name="check" />
           Ver carrinho

@@ -122,7 +122,6 @@
   height: 1rem;
   margin-top: 8px;
   overflow: hidden;
-  font-size: 0.6875rem;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

@@ -50,6 +50,7 @@
   border-radius: var(--pill);
   background: var(--card);
   box-shadow: inset 0 0 0 1px var(--control-border);
+  font-size: 1rem;
   font-weight: 600;
   font-variant-numeric: tabular-nums;
 }

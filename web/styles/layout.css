@@ -39,7 +39,7 @@
   height: 52px;
   background: var(--avatar-soft);
   color: var(--avatar);
-  font-size: 18px;
+  font-size: 16px;
   font-weight: 600;
 }
 
