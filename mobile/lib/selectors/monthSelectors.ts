@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@freguesia/domain/calendarDate';
+import { getMonthStartDate, type CalendarDate } from '@freguesia/domain/calendarDate';
 import type { Collections, StoredDocument } from '@freguesia/domain/documents/collections';
 import type { Sale } from '@freguesia/domain/documents/sale';
 import { patchMap, type MapDiff } from '../patchedMap';
@@ -8,19 +8,14 @@ import { listLiveDocuments } from './liveDocuments';
 type SalesById = ReadonlyMap<string, Sale>;
 
 const NO_SALES_BY_ID: SalesById = new Map();
-const NO_MONTHS: ReadonlyMap<string, SalesById> = new Map();
-
-/** "2027-01". */
-function getMonthKey(date: CalendarDate): string {
-  return date.slice(0, 7);
-}
+const NO_MONTHS: ReadonlyMap<CalendarDate, SalesById> = new Map();
 
 const indexSalesByMonth = createIncrementalSelector(NO_MONTHS, (months, diff: MapDiff<StoredDocument<'sales'>>) => {
-  const salePatchesByMonth = new Map<string, Map<string, Sale | undefined>>();
+  const salePatchesByMonth = new Map<CalendarDate, Map<string, Sale | undefined>>();
   function getSalePatch(date: CalendarDate): Map<string, Sale | undefined> {
-    const monthKey = getMonthKey(date);
-    let salePatch = salePatchesByMonth.get(monthKey);
-    if (!salePatch) salePatchesByMonth.set(monthKey, (salePatch = new Map()));
+    const startDate = getMonthStartDate(date);
+    let salePatch = salePatchesByMonth.get(startDate);
+    if (!salePatch) salePatchesByMonth.set(startDate, (salePatch = new Map()));
     return salePatch;
   }
   function setInEachMonth({ id, date, payments }: Sale, value: Sale | undefined): void {
@@ -30,23 +25,21 @@ const indexSalesByMonth = createIncrementalSelector(NO_MONTHS, (months, diff: Ma
   for (const sale of listLiveDocuments(diff.removed)) setInEachMonth(sale, undefined);
   for (const sale of listLiveDocuments(diff.added)) setInEachMonth(sale, sale);
 
-  const monthPatch = new Map<string, SalesById | undefined>();
-  salePatchesByMonth.forEach((salePatch, monthKey) => {
-    const monthSales = patchMap(months.get(monthKey) ?? NO_SALES_BY_ID, salePatch);
-    monthPatch.set(monthKey, monthSales.size > 0 ? monthSales : undefined);
+  const monthPatch = new Map<CalendarDate, SalesById | undefined>();
+  salePatchesByMonth.forEach((salePatch, startDate) => {
+    const monthSales = patchMap(months.get(startDate) ?? NO_SALES_BY_ID, salePatch);
+    monthPatch.set(startDate, monthSales.size > 0 ? monthSales : undefined);
   });
   return patchMap(months, monthPatch);
 });
 
 /** Returns the sales that are dated in the month of `monthDate`, or have a payment in it. */
 export function selectMonthSales(sales: Collections['sales'], monthDate: CalendarDate): SalesById {
-  return indexSalesByMonth(sales).get(getMonthKey(monthDate)) ?? NO_SALES_BY_ID;
+  return indexSalesByMonth(sales).get(getMonthStartDate(monthDate)) ?? NO_SALES_BY_ID;
 }
 
 /** Returns the first date of the current month and of each month with a sale or a payment, newest first. */
 export function listActiveMonths(sales: Collections['sales'], today: CalendarDate): CalendarDate[] {
-  const monthKeys = new Set([getMonthKey(today), ...indexSalesByMonth(sales).keys()]);
-  return Array.from(monthKeys, (monthKey) => `${monthKey}-01`)
-    .sort()
-    .reverse();
+  const startDates = new Set([getMonthStartDate(today), ...indexSalesByMonth(sales).keys()]);
+  return [...startDates].sort().reverse();
 }
