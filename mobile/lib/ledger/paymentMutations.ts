@@ -98,18 +98,24 @@ export function buildReceivePaymentChange(
   };
 }
 
-function buildRemoveWrite(part: PaymentPart, removedCents: number, scope: { instalmentNumber?: number } = {}): Write {
-  const expected = { removedCents, remainingCents: part.salePaymentCents - removedCents };
-  return buildSaleCommandWrite(part.saleId, { name: 'removePayment', paymentId: part.paymentId, ...scope, expected });
+/** Names no instalment, so that the payment is removed from whichever ones the server has put it on. */
+function buildRemoveWholePaymentWrite({ saleId, paymentId, salePaymentCents }: PaymentPart): Write {
+  const expected = { removedCents: salePaymentCents, remainingCents: 0 };
+  return buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, expected });
+}
+
+function buildRemovePartWrite(part: PaymentPart): Write {
+  const { saleId, paymentId, instalmentNumber, amountCents, salePaymentCents } = part;
+  const expected = { removedCents: amountCents, remainingCents: salePaymentCents - amountCents };
+  return buildSaleCommandWrite(saleId, { name: 'removePayment', paymentId, instalmentNumber, expected });
 }
 
 /** `saleParts` are parts of one payment in one sale. */
 function buildRemoveWrites(saleParts: readonly PaymentPart[]): Write[] {
   const [firstPart] = saleParts;
   const removedCents = sumBy(saleParts, (part) => part.amountCents);
-  // A whole payment is removed from whichever instalments the server has put it on.
-  if (firstPart?.salePaymentCents === removedCents) return [buildRemoveWrite(firstPart, removedCents)];
-  return saleParts.map((part) => buildRemoveWrite(part, part.amountCents, { instalmentNumber: part.instalmentNumber }));
+  if (firstPart?.salePaymentCents === removedCents) return [buildRemoveWholePaymentWrite(firstPart)];
+  return saleParts.map(buildRemovePartWrite);
 }
 
 /** `markInstalmentPaid` is capped at the instalment's balance, so the undo cannot repeat another phone's payment. */
