@@ -1,9 +1,11 @@
+import { isInPeriod, toCalendarDate } from '@freguesia/domain/calendarDate';
 import type { AssistResponse, CallableName, CallableRequest, CallableResponse } from '@freguesia/domain/callableApi';
 import { CodedError } from '@freguesia/domain/codedError';
 import { buildNewAccount } from '@freguesia/domain/documents/account';
 import { ACCOUNT_DOCUMENT_ID } from '@freguesia/domain/documents/collections';
 import { isTombstone } from '@freguesia/domain/documents/tombstone';
 import { formatGreeting, getFirstName } from '@freguesia/domain/personName';
+import { getWeekPeriod } from '@freguesia/domain/sales/weeklyFigures';
 import type { Clock } from '@freguesia/mobile/lib/services';
 import type { MemoryServer } from './memoryServer';
 
@@ -22,10 +24,17 @@ export function createStandInHandlers(server: MemoryServer, accountId: string, c
     server.writeDocument(accountId, 'account', ACCOUNT_DOCUMENT_ID, fields);
   }
 
+  function hasSaleThisWeek(): boolean {
+    const period = getWeekPeriod(toCalendarDate(clock.now()));
+    return server
+      .listDocuments(accountId, 'sales')
+      .some((sale) => !isTombstone(sale) && sale.kind === 'sale' && isInPeriod(sale.date, period));
+  }
+
   function buildAssistResponse(request: CallableRequest<'assist'>): AssistResponse {
     if (request.kind === 'weekly') {
       const text = 'Boa semana! Os hidratantes foram os mais vendidos. Vale chamar quem está na hora de repor.';
-      return { kind: 'weekly', text };
+      return { kind: 'weekly', text: hasSaleThisWeek() ? text : '' };
     }
     const customer = server.readDocument(accountId, 'customers', request.customerId);
     if (!customer || isTombstone(customer)) {
