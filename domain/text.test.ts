@@ -18,6 +18,7 @@ for (const [formatInput, input, expected] of [
   [normalizeSearchText, 'Le\u0301ia', 'leia'],
   [normalizeSearchText, 'D’Ávila', "d'avila"],
   [insertNonBreakingSpaces, 'Kit 2 loções 400 ml', 'Kit 2 loções 400\u00a0ml'],
+  [insertNonBreakingSpaces, 'COLÔNIA 100 ML', 'COLÔNIA 100\u00a0ML'],
   [slugifyText, ' Márcia & Cia. 💄', 'marcia-cia'],
   [formatInteger, 999, '999'],
   [formatInteger, 1_234_567, '1.234.567'],

@@ -13,7 +13,7 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 /** Matches "400 ml", "há 3 dias", "9 de jan", "em 3x" and the space before a separator dot. */
-const UNBREAKABLE_PHRASE_PATTERN = /(há )?\d+ (ml|g|kg|L|h|min|dias?|mês|meses|de [a-z]{3})\b|em \d+x| ·/g;
+const UNBREAKABLE_PHRASE_PATTERN = /(há )?\d+ (ml|g|kg|l|h|min|dias?|mês|meses|de [a-z]{3})\b|em \d+x| ·/gi;
 
 export function insertNonBreakingSpaces(text: string): string {
   return text.replace(UNBREAKABLE_PHRASE_PATTERN, (phrase) => phrase.replace(/ /g, '\u00a0'));
