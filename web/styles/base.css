@@ -145,7 +145,8 @@ button:active,
   flex: none;
   overflow: hidden;
   border-radius: 16px;
-  background: var(--inset);
+  background: var(--card);
+  box-shadow: 0 0 0 1px var(--border);
 }
 
 .photo img,
@@ -154,7 +155,7 @@ button:active,
   inset: 0;
   width: 100%;
   height: 100%;
-  object-fit: cover;
+  object-fit: contain;
 }
 
 /* An image renders its pseudo-elements only when it fails to load. */

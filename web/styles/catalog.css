@@ -93,6 +93,13 @@
   aspect-ratio: 10 / 11;
 }
 
+/* A square as tall as the 10:11 box: a square photo fills the box, and a tall one shows whole. */
+.tile .photo img,
+.product .photo img {
+  left: -5%;
+  width: 110%;
+}
+
 /* Covers the photo, to anchor the stepper to its corner from outside the link. */
 .tile-overlay {
   position: absolute;
@@ -132,8 +139,8 @@
   left: 8px;
   padding: 3px 10px;
   border-radius: var(--pill);
-  background: var(--card);
-  color: var(--accent);
+  background: var(--accent);
+  color: var(--card);
   font-size: 0.75rem;
   font-weight: 600;
 }

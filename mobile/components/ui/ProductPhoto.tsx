@@ -19,9 +19,9 @@ export function ProductPhoto({ url, size }: ProductPhotoProps): ReactElement {
         <Image
           source={url}
           recyclingKey={url}
-          contentFit="cover"
+          contentFit="contain"
           onError={() => setFailedUrl(url)}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.image]}
         />
       ) : (
         <Icon name="package" size={size ? Math.round(size * 0.42) : 40} color="inputBorder" />
@@ -35,8 +35,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.inset,
   },
+  // Most catalog photos have a white background, which this continues around one that is not square.
+  image: { backgroundColor: colors.card },
   fullWidth: { width: '100%', aspectRatio: 1, borderRadius: radii.card },
 });
