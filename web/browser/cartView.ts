@@ -1,6 +1,6 @@
 import { formatMoney } from '@freguesia/domain/money';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
-import { formatCount } from '@freguesia/domain/text';
+import { formatCount, insertNonBreakingSpaces } from '@freguesia/domain/text';
 import { countItems, getQuantity, type CartLine } from '../cart';
 import { subscribeToCart } from './cartStore';
 import { getElement, listElements, setText } from './dom';
@@ -33,7 +33,7 @@ function renderRows(lines: readonly CartLine[]): void {
     const row = rowsByProductRef.get(line.productRef) ?? appendRow(line);
     row.dataset.product = JSON.stringify(line);
     labelStepper(row, line.name);
-    setText(getElement('.line-name', row), line.name);
+    setText(getElement('.line-name', row), insertNonBreakingSpaces(line.name));
     setText(getElement('.line-detail', row), formatMoney(line.quantity * line.unitPriceCents));
   }
 }

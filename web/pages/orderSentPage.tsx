@@ -2,6 +2,7 @@
 /** @jsxImportSource preact */
 import { formatMoney } from '@freguesia/domain/money';
 import { buildStoreUrl } from '@freguesia/domain/storeUrls';
+import { insertNonBreakingSpaces } from '@freguesia/domain/text';
 import type { CartLine } from '../cart';
 import { EmptyState } from '../components/EmptyState';
 import { Photo } from '../components/Photo';
@@ -40,7 +41,7 @@ export function renderOrderSentPage({ site, profile, order }: StoreProps & { ord
               <li key={line.productRef} className="line">
                 <Photo url={line.thumbnailUrl} />
                 <div className="line-text">
-                  <p className="line-name">{line.name}</p>
+                  <p className="line-name">{insertNonBreakingSpaces(line.name)}</p>
                   <p className="line-detail">{`${line.quantity} × ${formatMoney(line.unitPriceCents)}`}</p>
                 </div>
                 <p>{formatMoney(line.quantity * line.unitPriceCents)}</p>

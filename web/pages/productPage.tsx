@@ -2,6 +2,7 @@
 /** @jsxImportSource preact */
 import { formatMoney } from '@freguesia/domain/money';
 import { buildProductUrl } from '@freguesia/domain/storeUrls';
+import { insertNonBreakingSpaces } from '@freguesia/domain/text';
 import type { VNode } from 'preact';
 import { selectCartProduct } from '../cart';
 import { SideCart } from '../components/CartParts';
@@ -43,7 +44,7 @@ export function renderProductPage({ site, profile, product, relatedProducts }: P
             <Photo url={product.photoUrl} description={`Foto de ${product.name}`} />
             <div>
               <p className="eyebrow">{[product.brand, product.category].filter(Boolean).join(' · ')}</p>
-              <h1>{product.name}</h1>
+              <h1>{insertNonBreakingSpaces(product.name)}</h1>
               <Price product={product} />
               <p className="hint">
                 <Icon name="message" />

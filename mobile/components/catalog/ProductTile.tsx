@@ -79,7 +79,14 @@ const styles = StyleSheet.create({
   leftColumn: { marginRight: spacing.md / 2 },
   rightColumn: { marginLeft: spacing.md / 2 },
   photo: { marginBottom: spacing.sm },
-  storeBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm, backgroundColor: colors.card },
+  storeBadge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   photoBadge: { position: 'absolute', bottom: spacing.sm, left: spacing.sm, maxWidth: '90%' },
   selectionBorder: {
     position: 'absolute',
