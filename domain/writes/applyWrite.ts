@@ -24,10 +24,22 @@ function isRepeatedDeletion(tombstone: Pick<Tombstone, 'mergedIntoCustomerId'>, 
   return !write.mergedIntoCustomerId || write.mergedIntoCustomerId === tombstone.mergedIntoCustomerId;
 }
 
+/** A field that already has the value that `write` sets is no conflict: two phones made the same change. */
+function hasCustomerConflict(currentFields: Record<string, unknown>, write: Write): boolean {
+  if (!('expectedCustomer' in write) || !write.expectedCustomer) return false;
+  const newFields: Record<string, unknown> = write.type === 'merge' ? write.fields : {};
+  return Object.entries(write.expectedCustomer).some(
+    ([name, expectedValue]) => currentFields[name] !== expectedValue && currentFields[name] !== newFields[name],
+  );
+}
+
 function buildNextDocument(currentDocument: DocumentFields | undefined, write: Write): object {
   if (currentDocument && isTombstone(currentDocument)) {
     if (isRepeatedDeletion(currentDocument, write)) return currentDocument;
     throw createRefusal('documentDeleted', write, 'is deleted');
+  }
+  if (currentDocument && hasCustomerConflict(currentDocument, write)) {
+    throw createRefusal('customerChanged', write, 'differs from expectedCustomer');
   }
   if (write.type === 'delete') {
     return write.mergedIntoCustomerId

@@ -19,13 +19,25 @@ interface MergeWrite<Collection, Fields> {
   fields: Partial<Fields>;
 }
 
+interface CustomerPrecondition {
+  /** The customer that the write was computed from. The write is refused if another change has altered her. */
+  expectedCustomer?: CustomerFields;
+}
+
+interface DeleteWrite extends CustomerPrecondition {
+  type: 'delete';
+  collection: 'customers' | 'sales' | 'orders' | 'ownProducts';
+  documentId: string;
+  mergedIntoCustomerId?: string;
+}
+
 /** One change to one document. Queued mutations store it as JSON, so its shape is part of the format version. */
 export type Write =
   | CreateWrite<'customers', CustomerFields>
   | CreateWrite<'sales', SaleFields>
   | CreateWrite<'ownProducts', OwnProductFields>
   | MergeWrite<'account', AccountProfile & { aiEnabled: false }>
-  | MergeWrite<'customers', CustomerFields>
+  | (MergeWrite<'customers', CustomerFields> & CustomerPrecondition)
   | MergeWrite<'sales', Pick<SaleFields, 'customerId'>>
   | MergeWrite<'ownProducts', OwnProductFields>
   | MergeWrite<'storeItems', StoreItemFields>
@@ -33,12 +45,7 @@ export type Write =
   | MergeWrite<'repurchasePreferences', RepurchasePreferenceFields>
   | { type: 'saleCommand'; collection: 'sales'; documentId: string; command: SaleCommand }
   | { type: 'resolveOrder'; collection: 'orders'; documentId: string; status: 'converted' | 'rejected' }
-  | {
-      type: 'delete';
-      collection: 'customers' | 'sales' | 'orders' | 'ownProducts';
-      documentId: string;
-      mergedIntoCustomerId?: string;
-    };
+  | DeleteWrite;
 
 /** The `errorCode` values with which `applyWrite` refuses a write. */
 export type WriteErrorCode =
@@ -46,6 +53,7 @@ export type WriteErrorCode =
   | 'documentDeleted'
   | 'documentExists'
   | 'invalidDocument'
+  | 'customerChanged'
   | 'orderAlreadyResolved'
   | 'instalmentMissing'
   | 'instalmentPaidElsewhere'

@@ -114,6 +114,19 @@ test('a merge is refused, with the reason, when the notes do not fit together', 
   expect(screen.getByRole('button', { name: 'Juntar cadastros' })).toBeDisabled();
 });
 
+test('an offline merge fails, with the reason, after another phone wrote notes on one of the two', async () => {
+  const app = await renderCustomers(PROFILE_ROUTE, { customers: [CUSTOMER, { ...CUSTOMER, id: 'customer-2' }] });
+  await app.setOnline(false);
+  await pressControl('Juntar');
+  await pressControl('Juntar cadastros');
+  app.server.writeDocument(app.accountId, 'customers', 'customer-2', { notes: 'Alergia a lavanda' });
+
+  await app.setOnline(true);
+  await pressControl('Resolver');
+
+  expect(screen.getByText(/Um dos dois cadastros mudou/)).toBeOnTheScreen();
+});
+
 test('a cancelled deletion keeps the customer', async () => {
   const app = await renderCustomers(PROFILE_ROUTE);
 

@@ -23,6 +23,8 @@ export function describeMutationFailure({ errorCode, details }: MutationFailure)
     case 'documentDeleted':
     case 'documentMissing':
       return 'Esse registro não existe mais.';
+    case 'customerChanged':
+      return 'Um dos dois cadastros mudou. Descarte esta alteração e junte de novo, para não perder nada.';
     case 'instalmentMissing':
       return 'As parcelas dessa venda mudaram em outro celular.';
     case 'instalmentPaidElsewhere':

@@ -9,6 +9,7 @@ import { createPastSaleFixture, createStateFixture } from '../repurchase/repurch
 import { selectCustomerSales } from '../selectors/saleSelectors';
 import type { MutationDraft } from '../sync/syncState';
 import { buildMergeMutations, mergeCustomerDetails } from './customerMerge';
+import { buildEditCustomerMutation } from './customerMutations';
 
 const TARGET = createCustomerFixture({ id: 'target' });
 const SOURCE = createCustomerFixture({ id: 'source' });
@@ -114,4 +115,34 @@ test('buildMergeMutations is refused after another phone merged the two in the o
   ];
 
   assert.throws(() => applyDrafts(collections, drafts), { errorCode: 'documentDeleted' });
+});
+
+test('buildMergeMutations is refused after another phone merged a third customer into the target', () => {
+  const source = { ...SOURCE, notes: 'Prefere Pix' };
+  const otherSource = createCustomerFixture({ id: 'other-source', notes: 'Alergia a lavanda' });
+  const { collections, catalog } = createStateFixture({ customers: [TARGET, source, otherSource] });
+  const drafts = [
+    ...buildMergeMutations(collections, catalog, { target: TARGET, source: otherSource }),
+    ...buildMergeMutations(collections, catalog, { target: TARGET, source }),
+  ];
+
+  assert.throws(() => applyDrafts(collections, drafts), { errorCode: 'customerChanged' });
+});
+
+test('buildMergeMutations is refused after another phone edited the source', () => {
+  const { collections, catalog } = createStateFixture({ customers: [TARGET, SOURCE] });
+  const drafts = [
+    buildEditCustomerMutation(SOURCE, { ...SOURCE, notes: 'Alergia a lavanda' }),
+    ...buildMergeMutations(collections, catalog, { target: TARGET, source: SOURCE }),
+  ];
+
+  assert.throws(() => applyDrafts(collections, drafts), { errorCode: 'customerChanged' });
+});
+
+test('buildMergeMutations has the same result when two phones make the same merge', () => {
+  const source = { ...SOURCE, notes: 'Prefere Pix' };
+  const { collections, catalog } = createStateFixture({ customers: [TARGET, source] });
+  const drafts = buildMergeMutations(collections, catalog, { target: TARGET, source });
+
+  assert.deepEqual(applyDrafts(collections, [...drafts, ...drafts]), applyDrafts(collections, drafts));
 });

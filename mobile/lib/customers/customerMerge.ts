@@ -2,6 +2,7 @@ import type { Birthday } from '@freguesia/domain/birthday';
 import type { Collections } from '@freguesia/domain/documents/collections';
 import {
   buildRepurchasePreferenceId,
+  customerSchema,
   repurchasePreferenceSchema,
   type Customer,
 } from '@freguesia/domain/documents/customer';
@@ -17,7 +18,7 @@ import { compareSalesNewestFirst } from '../selectors/saleSelectors';
 import { buildDocumentPath, type MutationDraft } from '../sync/syncState';
 import type { CustomerDetails } from './customerFormSchema';
 import { formatBirthday } from './customerLabels';
-import { buildEditCustomerMutation } from './customerMutations';
+import { pickChangedFields } from './customerMutations';
 
 /** `source` is merged into `target`, which remains. */
 interface MergePair {
@@ -89,8 +90,20 @@ export function buildMergeMutations(
   );
   const writes: Write[] = [
     // Sent even when no field changes, so that a merge into a deleted customer is refused.
-    ...buildEditCustomerMutation(target, mergeCustomerDetails(target, source)).writes,
-    { type: 'delete', collection: 'customers', documentId: source.id, mergedIntoCustomerId: target.id },
+    {
+      type: 'merge',
+      collection: 'customers',
+      documentId: target.id,
+      fields: pickChangedFields(target, mergeCustomerDetails(target, source)),
+      expectedCustomer: customerSchema.parse(target),
+    },
+    {
+      type: 'delete',
+      collection: 'customers',
+      documentId: source.id,
+      mergedIntoCustomerId: target.id,
+      expectedCustomer: customerSchema.parse(source),
+    },
     ...selectLatestPurchases(collections, catalog, target.id).flatMap((purchase) =>
       buildPreferenceWrites(target.id, purchase, sourcePurchases.get(purchase.productRef)),
     ),

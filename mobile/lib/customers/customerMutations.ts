@@ -22,8 +22,7 @@ export function buildCreateCustomerMutation(customer: Customer): MutationDraft {
   return { description: `Nova cliente: ${customer.name}`, writes: [buildCreateCustomerWrite(customer)] };
 }
 
-/** Writes only what differs from `customer`, so that another phone's edit of another field survives. */
-export function buildEditCustomerMutation(customer: Customer, details: CustomerDetails): MutationDraft {
+export function pickChangedFields(customer: Customer, details: CustomerDetails): Partial<CustomerFields> {
   const { name, phone, notes, birthDay, birthMonth, birthYear } = details;
   // The birthday is written whole: one phone's day with another's month could be an invalid date.
   const hasNewBirthday =
@@ -32,9 +31,14 @@ export function buildEditCustomerMutation(customer: Customer, details: CustomerD
   if (name !== customer.name) fields.name = name;
   if (phone !== customer.phone) fields.phone = phone;
   if (notes !== customer.notes) fields.notes = notes;
+  return fields;
+}
 
+/** Writes only what differs from `customer`, so that another phone's edit of another field survives. */
+export function buildEditCustomerMutation(customer: Customer, details: CustomerDetails): MutationDraft {
+  const fields = pickChangedFields(customer, details);
   return {
-    description: `Cadastro de ${name}`,
+    description: `Cadastro de ${details.name}`,
     writes: [{ type: 'merge', collection: 'customers', documentId: customer.id, fields }],
   };
 }
