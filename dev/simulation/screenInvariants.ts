@@ -14,9 +14,23 @@ function listLinkedDocumentIds(action: LoggedAction, actions: readonly LoggedAct
   return [...documentIds, ...linkedSaleIds.flat()];
 }
 
+/** A merge expects the result of its phone's earlier merges, so a conflict on one of their customers reaches it. */
+function listMergeChainIds(action: LoggedAction, actions: readonly LoggedAction[]): string[] {
+  const listMergedIds = ({ writes }: LoggedAction): string[] =>
+    writes.filter((write) => 'expectedCustomer' in write).map(({ documentId }) => documentId);
+  const chainIds = listMergedIds(action);
+  for (const earlierAction of actions.slice(0, actions.indexOf(action)).reverse()) {
+    const mergedIds = listMergedIds(earlierAction);
+    if (earlierAction.phoneIndex === action.phoneIndex && mergedIds.some((id) => chainIds.includes(id))) {
+      chainIds.push(...mergedIds);
+    }
+  }
+  return chainIds;
+}
+
 /** Returns whether another action can legitimately keep the result of `action` off its phone's screen. */
 function hasConflictingAction(action: LoggedAction, actions: readonly LoggedAction[]): boolean {
-  const documentIds = listLinkedDocumentIds(action, actions);
+  const documentIds = [...listLinkedDocumentIds(action, actions), ...listMergeChainIds(action, actions)];
   const removesPayment = (write: Write): boolean =>
     write.type === 'saleCommand' && write.command.name === 'removePayment';
   return actions.some(({ writes, phoneIndex, status }) =>
