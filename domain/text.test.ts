@@ -39,6 +39,12 @@ for (const [query, expected] of [
   });
 }
 
+test('filterBySearchText matches a size typed without its space', () => {
+  const entries = [{ searchText: 'locao 400 ml' }, { searchText: 'oleo 400ml' }, { searchText: 'creme 400 g' }];
+
+  assert.deepEqual(filterBySearchText(entries, '400ML'), entries.slice(0, 2));
+});
+
 test('compareText sorts in ascending order', () => {
   assert.deepEqual(['bia', 'ana', 'bia', 'ana lu'].sort(compareText), ['ana', 'ana lu', 'bia', 'bia']);
 });

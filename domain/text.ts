@@ -38,7 +38,15 @@ export function filterBySearchText<Entry extends { searchText: string }>(
   query: string,
 ): readonly Entry[] {
   let matches = entries;
-  for (const term of splitSearchTerms(query)) matches = matches.filter((entry) => entry.searchText.includes(term));
+  for (const term of splitSearchTerms(query)) {
+    // "400ml" also finds "400 ml", and "fps50" finds "fps 50".
+    const spacedTerm = term.replace(/\d(?=[a-z])|[a-z](?=\d)/g, '$& ');
+    matches = matches.filter(
+      spacedTerm === term
+        ? (entry) => entry.searchText.includes(term)
+        : (entry) => entry.searchText.includes(term) || entry.searchText.includes(spacedTerm),
+    );
+  }
   return matches;
 }
 

@@ -20,6 +20,7 @@ function listRefs(products) {
 
 for (const [description, queryString, expected] of [
   ['ignores accents, letter case and word order', 'busca=IPE++colonia', ['cologne']],
+  ['matches the singular of a plural', 'busca=Colônias', ['cologne']],
   ['matches a brand', 'busca=aurora', ['aurora_lotion']],
   ['matches a catalog code', 'busca=20418', ['aurora_lotion']],
   ['reads pattern characters as text', 'busca=.*', []],
