@@ -14,7 +14,9 @@ export function areDeferredTilesOffscreen(): boolean {
 export function completeProductGrid(): void {
   insertDeferredTiles();
   const { lines } = readShopperState();
+  // The server renders the steppers of an empty cart.
   if (lines.length > 0) renderCartSteppers(lines);
+  performance.mark('grid-complete');
 }
 
 /** Replaces the `noscript` of `ProductGrid` with the markup that the server rendered in it. */
