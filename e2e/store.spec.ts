@@ -1,12 +1,11 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { buildDevStoreBaseUrl, LOOPBACK_HOST } from '@freguesia/dev/devSettings';
 import { saveStoreItem } from '@freguesia/dev/testing/saveStoreItem';
-import { seedAccount } from '@freguesia/dev/testing/seedAccount';
-import { CANDLE, createOrderRequestFixture, createStoreFixture, postOrder } from '@freguesia/dev/testing/storeFixtures';
+import { CANDLE, createOrderRequestFixture, postOrder } from '@freguesia/dev/testing/storeFixtures';
 import { createAccountFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { buildPrivacyUrl } from '@freguesia/domain/storeUrls';
 import { expect, test } from './support/fixtures';
 import { listServerDocuments } from './support/serverDocuments';
+import { COLOGNE, expectNoAxeViolations, ORDER, seedStore } from './support/storeFixture';
 import {
   addToCart,
   fillCheckout,
@@ -23,22 +22,10 @@ import {
 import { getStoreUrl } from './support/testEnvironment';
 
 const STORE_BASE_URL = buildDevStoreBaseUrl(LOOPBACK_HOST);
-const COLOGNE = { ...CANDLE, id: 'cologne', name: 'Colônia Flor de Ipê', category: 'Perfumaria', priceCents: 15_000 };
-const ORDER = { items: [{ productName: CANDLE.name, quantity: 2 }, { productName: COLOGNE.name }] };
 const LAYOUTS = [
   { name: 'phone', viewport: { width: 390, height: 844 }, columnCount: 2, cartRole: 'navigation' },
   { name: 'desktop', viewport: { width: 1280, height: 800 }, columnCount: 4, cartRole: 'complementary' },
 ] as const;
-
-async function seedStore(overrides = {}) {
-  const account = await seedAccount(createStoreFixture({ ownProducts: [CANDLE, COLOGNE], ...overrides }, []));
-  return { ...account, storeUrl: getStoreUrl(account.storeSlug) };
-}
-
-async function expectNoAxeViolations(page) {
-  // Legacy mode skips the extra page that axe opens to merge the results of frames, which the store does not have.
-  expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
-}
 
 for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
   test.describe(name, () => {
@@ -124,6 +111,94 @@ for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
       expect(await listServerDocuments(accountId, 'orders')).toMatchObject([{ totalCents: 8000 }]);
     });
 
+    test('an offer shows the list price struck through', async ({ page }) => {
+      const { accountId, storeUrl } = await seedStore();
+      await saveStoreItem(accountId, CANDLE.id, { priceOverrideCents: 3000 });
+
+      await page.goto(storeUrl);
+
+      const tile = getProductTile(page, CANDLE.name);
+      await expect(tile).toContainText('R$ 30,00');
+      await expect(tile.getByText('R$ 38,00')).toHaveCSS('text-decoration-line', 'line-through');
+      await expectNoAxeViolations(page);
+    });
+
+    test('a missing photo and one that fails to load show the placeholder', async ({ page }) => {
+      const cologne = { ...COLOGNE, photoKey: 'unknown' };
+
+      await page.goto((await seedStore({ ownProducts: [CANDLE, cologne] })).storeUrl);
+
+      for (const { name } of [CANDLE, COLOGNE]) {
+        await expect(getProductTile(page, name).locator('.photo')).toHaveCSS('background-image', /svg/);
+      }
+      await expectNoAxeViolations(page);
+    });
+
+    test('checkout shows each error under its field until it is corrected', async ({ page }) => {
+      await prepareOrder(page, (await seedStore()).storeUrl, { ...ORDER, shopper: { name: '', phone: '90000-0177' } });
+
+      await submitCheckout(page);
+
+      await expect(page.getByLabel('Seu nome')).toBeFocused();
+      await expect(page.getByLabel('Seu nome')).toHaveAccessibleDescription('Digite seu nome.');
+      await expect(page.getByLabel('Seu WhatsApp')).toHaveAccessibleDescription(/Falta o DDD/);
+      await expectNoAxeViolations(page);
+      await fillCheckout(page);
+      await expect(page.getByLabel('Seu WhatsApp')).toHaveAccessibleDescription('');
+    });
+
+    test('a lost reply keeps the cart and the form, and a retry after a reload returns the same order', async ({
+      page,
+    }) => {
+      const { accountId, storeUrl } = await seedStore();
+      await prepareOrder(page, storeUrl, ORDER);
+      await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+      await submitCheckout(page);
+      await expect(page.getByRole('alert')).toContainText('Sem conexão');
+      await expectNoAxeViolations(page);
+      await page.reload();
+      await submitCheckout(page);
+
+      const confirmationNumber = await readConfirmationNumber(page);
+      expect(await listServerDocuments(accountId, 'orders')).toMatchObject([{ confirmationNumber }]);
+    });
+
+    test('a shopper over the order limit is offered WhatsApp with her cart', async ({ page }) => {
+      const { storeSlug, storeUrl } = await seedStore();
+      for (let orderIndex = 0; orderIndex < 10; orderIndex += 1) {
+        await postOrder(STORE_BASE_URL, storeSlug, createOrderRequestFixture());
+      }
+      await prepareOrder(page, storeUrl, ORDER);
+
+      await submitCheckout(page);
+
+      await expect(page.getByRole('alert')).toContainText('Você já enviou muitos pedidos');
+      await expect(page.getByRole('link', { name: 'Pedir pelo WhatsApp' })).toHaveAttribute('href', /Baunilha/);
+      await expectNoAxeViolations(page);
+    });
+
+    test('a returning shopper repeats her last order at current prices, with her details filled in', async ({
+      page,
+    }) => {
+      const { accountId, storeUrl } = await seedStore();
+      await placeOrder(page, storeUrl, ORDER);
+      await saveStoreItem(accountId, CANDLE.id, { priceOverrideCents: 3000 });
+      await saveStoreItem(accountId, COLOGNE.id, { inStore: false });
+
+      await page.goto(storeUrl);
+      await page.getByRole('button', { name: 'Repetir último pedido' }).click();
+      await expect(page.getByText('A loja não tem mais Colônia Flor de Ipê.')).toBeVisible();
+      await expectNoAxeViolations(page);
+      await openCheckout(page);
+      await submitCheckout(page);
+
+      const confirmationNumber = await readConfirmationNumber(page);
+      expect(await listServerDocuments(accountId, 'orders')).toContainEqual(
+        expect.objectContaining({ confirmationNumber, shopperName: 'Renata Farias', totalCents: 6000 }),
+      );
+    });
+
     test('each page without products has its HTTP status and heading', async ({ page }) => {
       const emptyStore = await seedStore({ storeItems: [] });
       const suspendedStore = await seedStore({ account: [createAccountFixture({ status: 'suspended' })] });
@@ -161,77 +236,20 @@ test('a stepper removes its line at zero', async ({ page }) => {
   await expect(getCartLines(page)).toHaveText([/Vela de Baunilha/]);
 });
 
-test('checkout shows each error under its field until it is corrected', async ({ page }) => {
-  await prepareOrder(page, (await seedStore()).storeUrl, { ...ORDER, shopper: { name: '', phone: '90000-0177' } });
+test('a double tap that removes a line leaves the next line', async ({ page }) => {
+  const items = [{ productName: CANDLE.name }, { productName: COLOGNE.name }];
+  await prepareOrder(page, (await seedStore()).storeUrl, { items });
 
-  await submitCheckout(page);
+  await page.getByRole('button', { name: `Diminuir ${CANDLE.name}` }).dblclick();
 
-  await expect(page.getByLabel('Seu nome')).toBeFocused();
-  await expect(page.getByLabel('Seu nome')).toHaveAccessibleDescription('Digite seu nome.');
-  await expect(page.getByLabel('Seu WhatsApp')).toHaveAccessibleDescription(/Falta o DDD/);
-  await expectNoAxeViolations(page);
-  await fillCheckout(page);
-  await expect(page.getByLabel('Seu WhatsApp')).toHaveAccessibleDescription('');
+  await expect(getCartLines(page)).toHaveText([/Colônia/]);
 });
 
-test('a double tap and a reload of Order Sent create one order', async ({ page }) => {
-  const { accountId, storeUrl } = await seedStore();
-  await prepareOrder(page, storeUrl, ORDER);
+test('checkout lets the browser fill in the name and the phone', async ({ page }) => {
+  await prepareOrder(page, (await seedStore()).storeUrl, ORDER);
 
-  await page.getByRole('button', { name: 'Enviar pedido' }).dblclick();
-  const confirmationNumber = await readConfirmationNumber(page);
-  await page.reload();
-
-  expect(await readConfirmationNumber(page)).toBe(confirmationNumber);
-  expect(await listServerDocuments(accountId, 'orders')).toHaveLength(1);
-});
-
-test('a lost reply keeps the cart and the form, and a retry after a reload returns the same order', async ({
-  page,
-}) => {
-  const { accountId, storeUrl } = await seedStore();
-  await prepareOrder(page, storeUrl, ORDER);
-  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-
-  await submitCheckout(page);
-  await expect(page.getByRole('alert')).toContainText('Sem conexão');
-  await expectNoAxeViolations(page);
-  await page.reload();
-  await submitCheckout(page);
-
-  const confirmationNumber = await readConfirmationNumber(page);
-  expect(await listServerDocuments(accountId, 'orders')).toMatchObject([{ confirmationNumber }]);
-});
-
-test('a shopper over the order limit is offered WhatsApp with her cart', async ({ page }) => {
-  const { storeSlug, storeUrl } = await seedStore();
-  for (let orderIndex = 0; orderIndex < 10; orderIndex += 1) {
-    await postOrder(STORE_BASE_URL, storeSlug, createOrderRequestFixture());
-  }
-  await prepareOrder(page, storeUrl, ORDER);
-
-  await submitCheckout(page);
-
-  await expect(page.getByRole('alert')).toContainText('Você já enviou muitos pedidos');
-  await expect(page.getByRole('link', { name: 'Pedir pelo WhatsApp' })).toHaveAttribute('href', /Baunilha/);
-});
-
-test('a returning shopper repeats her last order at current prices, with her details filled in', async ({ page }) => {
-  const { accountId, storeUrl } = await seedStore();
-  await placeOrder(page, storeUrl, ORDER);
-  await saveStoreItem(accountId, CANDLE.id, { priceOverrideCents: 3000 });
-  await saveStoreItem(accountId, COLOGNE.id, { inStore: false });
-
-  await page.goto(storeUrl);
-  await page.getByRole('button', { name: 'Repetir último pedido' }).click();
-  await expect(page.getByText('A loja não tem mais Colônia Flor de Ipê.')).toBeVisible();
-  await openCheckout(page);
-  await submitCheckout(page);
-
-  const confirmationNumber = await readConfirmationNumber(page);
-  expect(await listServerDocuments(accountId, 'orders')).toContainEqual(
-    expect.objectContaining({ confirmationNumber, shopperName: 'Renata Farias', totalCents: 6000 }),
-  );
+  await expect(page.getByLabel('Seu nome')).toHaveAttribute('autocomplete', 'name');
+  await expect(page.getByLabel('Seu WhatsApp')).toHaveAttribute('autocomplete', 'tel');
 });
 
 test('markup in a product name stays text in the cart', async ({ page }) => {

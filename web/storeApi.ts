@@ -48,6 +48,8 @@ export interface OrderRequest {
 export interface OrderReceipt {
   orderId: string;
   confirmationNumber: string;
+  /** Set when the key was repeated with other content than its order has. That content was not stored. */
+  hasDifferentContent?: true;
 }
 
 export interface CartChange {

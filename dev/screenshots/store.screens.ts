@@ -132,6 +132,22 @@ test('store: refused orders', async ({ page, context }) => {
   await captureStore(page, 'cart-changed');
 });
 
+test('store: lost replies', async ({ page }) => {
+  await prepareOrder(page, server.addStore(buildDemoAccount(getDemoOptions())).storeUrl, ORDER);
+  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await submitCheckout(page);
+  await page.getByText('Sem conexão').waitFor();
+  await page.getByLabel('Recado (opcional)').fill('Vou pagar no Pix');
+  await page.getByRole('button', { name: 'Tentar de novo' }).click();
+  await page.getByText('A loja já recebeu').waitFor();
+  await captureStore(page, 'cart-earlier-order');
+
+  await page.route('**/pedido/*', (route) => route.abort());
+  await page.getByRole('button', { name: 'Enviar mais um pedido' }).click();
+  await readConfirmationNumber(page);
+  await captureStore(page, 'order-sent-without-summary');
+});
+
 test('store: pages without products', async ({ page }) => {
   const accountData = buildDemoAccount(getDemoOptions());
   const { storeUrl } = server.addStore({ ...accountData, storeItems: [] });

@@ -3,7 +3,7 @@ import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
 import { formatCount, insertNonBreakingSpaces } from '@freguesia/domain/text';
 import { countItems, getQuantity, type CartLine } from '../cart';
 import { subscribeToCart } from './cartStore';
-import { getElement, listElements, setText } from './dom';
+import { cloneTemplate, getElement, listElements, setText } from './dom';
 import { bindRepeatOrder } from './repeatOrder';
 import { readShopperState } from './shopperStorage';
 import { labelStepper, renderCartSteppers } from './steppers';
@@ -39,8 +39,7 @@ function renderRows(lines: readonly CartLine[]): void {
 }
 
 function appendRow({ productRef, thumbnailUrl }: CartLine): HTMLElement {
-  const template = getElement<HTMLTemplateElement>('#cart-line-template');
-  const row = getElement('li', document.importNode(template.content, true));
+  const row = cloneTemplate('#cart-line-template');
   if (thumbnailUrl) {
     getElement('.photo', row).append(Object.assign(new Image(), { alt: '', loading: 'lazy', src: thumbnailUrl }));
   }

@@ -2,6 +2,7 @@ import { bindCart } from './cartView';
 import { areDeferredTilesOffscreen, completeProductGrid } from './deferredTiles';
 import { getElement, runAfterNextPaint } from './dom';
 import { bindLiveSearch } from './liveSearch';
+import { bindPhotoFallback } from './photoFallback';
 import { bindCartSteppers } from './steppers';
 
 function scrollToSelectedCategory(): void {
@@ -12,6 +13,7 @@ function scrollToSelectedCategory(): void {
   chips.scrollLeft = selectedChip.offsetLeft - (chips.clientWidth - selectedChip.clientWidth) / 2;
 }
 
+bindPhotoFallback();
 bindCartSteppers();
 bindCart();
 bindLiveSearch();

@@ -7,7 +7,9 @@ import { saveCart, subscribeToCart } from './cartStore';
 import { bindCart } from './cartView';
 import { bindCheckoutFields, validateCheckoutFields } from './checkoutForm';
 import { getElement } from './dom';
+import { showOrderSent } from './orderSent';
 import { basePath, storeSlug } from './pageSettings';
+import { bindPhotoFallback } from './photoFallback';
 import { sendOrder } from './sendOrder';
 import { readShopperState, updateShopperState } from './shopperStorage';
 import { bindCartSteppers } from './steppers';
@@ -17,6 +19,7 @@ const changesPanel = getElement('#cart-changes');
 const submitBar = getElement('#submit-bar');
 const submitButton = getElement('#submit-button');
 const submitError = getElement('#submit-error');
+const earlierOrderLink = getElement<HTMLAnchorElement>('#earlier-order-link');
 const whatsappFallback = getElement('#whatsapp-fallback');
 
 async function submitOrder(event: Event): Promise<void> {
@@ -28,7 +31,8 @@ async function submitOrder(event: Event): Promise<void> {
   showSending();
   const reply = await sendOrder(values, lines);
   if ('orderId' in reply) {
-    completeOrder(reply, lines);
+    if (reply.hasDifferentContent) showEarlierOrder(reply);
+    else await completeOrder(reply, lines);
     return;
   }
   controls.disabled = false;
@@ -40,17 +44,29 @@ async function submitOrder(event: Event): Promise<void> {
 function showSending(): void {
   controls.disabled = true;
   changesPanel.hidden = true;
+  earlierOrderLink.hidden = true;
   whatsappFallback.hidden = true;
   submitBar.hidden = false;
   submitError.textContent = '';
   submitButton.textContent = 'Enviando…';
 }
 
-function completeOrder({ orderId, confirmationNumber }: OrderReceipt, orderedLines: CartLine[]): void {
+async function completeOrder(receipt: OrderReceipt, orderedLines: CartLine[]): Promise<void> {
   const checkoutValues = { ...readShopperState().checkoutValues, note: '' };
   updateShopperState({ lines: [], lastOrderLines: orderedLines, pendingOrder: null, checkoutValues });
-  submitButton.textContent = `Pedido ${confirmationNumber} enviado!`;
-  location.replace(buildOrderPath(basePath, storeSlug, orderId));
+  submitButton.textContent = `Pedido ${receipt.confirmationNumber} enviado!`;
+  await showOrderSent(receipt);
+}
+
+/** The shopper edited the cart or the form after a lost reply. She decides whether to send a second order. */
+function showEarlierOrder({ orderId, confirmationNumber }: OrderReceipt): void {
+  updateShopperState({ pendingOrder: null });
+  controls.disabled = false;
+  submitError.textContent = `A loja já recebeu seu pedido ${confirmationNumber}, sem o que você mudou depois.`;
+  submitButton.textContent = 'Enviar mais um pedido';
+  earlierOrderLink.href = buildOrderPath(basePath, storeSlug, orderId);
+  earlierOrderLink.hidden = false;
+  earlierOrderLink.focus();
 }
 
 function showCartChanges(lines: readonly CartLine[], changes: readonly CartChange[]): void {
@@ -82,13 +98,16 @@ function bindWhatsappFallback(): void {
   });
 }
 
+bindPhotoFallback();
 bindCartSteppers();
 bindCart();
 bindWhatsappFallback();
 bindCheckoutFields();
 bindBackLink();
 getElement('#checkout-form').addEventListener('submit', submitOrder);
-getElement('#confirm-button').addEventListener('click', (event) => {
-  // The second tap of a double tap on "Enviar pedido" must not confirm changes that the shopper has not read.
-  if (event.detail > 1) event.preventDefault();
-});
+for (const button of [submitButton, getElement('#confirm-button')]) {
+  button.addEventListener('click', (event) => {
+    // The second tap of a double tap must not answer a notice that the shopper has not read.
+    if (event.detail > 1) event.preventDefault();
+  });
+}

@@ -12,6 +12,11 @@ export function listElements<Target extends Element = HTMLElement>(selector: str
   return Array.from(document.querySelectorAll<Target>(selector));
 }
 
+/** Returns a copy of the first element inside the `template` that matches `selector`. */
+export function cloneTemplate(selector: string): HTMLElement {
+  return getElement('*', document.importNode(getElement<HTMLTemplateElement>(selector).content, true));
+}
+
 /** Skips an unchanged text, which a live region would announce again. */
 export function setText(element: Element, text: string): void {
   if (element.textContent !== text) element.textContent = text;

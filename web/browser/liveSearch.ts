@@ -1,8 +1,8 @@
 import { buildQueryPath } from '../storePaths';
 import { completeProductGrid } from './deferredTiles';
 import { getElement } from './dom';
-import { fetchText } from './fetchText';
 import { basePath, storeSlug } from './pageSettings';
+import { fetchDocument } from './requests';
 import { showToast } from './toast';
 
 const DEBOUNCE_MS = 250;
@@ -34,11 +34,10 @@ async function showResults(searchText: string): Promise<void> {
   const path = buildQueryPath(basePath, storeSlug, { searchText, category: null, pageNumber: 1 });
   const results = getElement('#results');
   results.setAttribute('aria-busy', 'true');
-  const html = await fetchText(path).catch(() => '');
+  const resultPage = await fetchDocument(path);
   if (requestId !== latestRequestId) return;
 
   results.removeAttribute('aria-busy');
-  const resultPage = new DOMParser().parseFromString(html, 'text/html');
   if (!resultPage.querySelector('#results')) {
     showToast('Não deu para buscar. Confira a internet e tente de novo.');
     return;

@@ -4,6 +4,7 @@ import { bindBackLink } from './backLink';
 import { changeQuantity, subscribeToCart } from './cartStore';
 import { bindCart } from './cartView';
 import { delegateClick, getElement } from './dom';
+import { bindPhotoFallback } from './photoFallback';
 import { bindCartSteppers, readProduct, renderStepper } from './steppers';
 
 function bindPurchaseBar(): void {
@@ -32,6 +33,7 @@ function bindPurchaseBar(): void {
   });
 }
 
+bindPhotoFallback();
 bindCartSteppers();
 bindCart();
 bindPurchaseBar();

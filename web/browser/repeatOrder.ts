@@ -4,8 +4,8 @@ import type { StoreProduct } from '../storeApi';
 import { buildApiPath } from '../storePaths';
 import { saveCart } from './cartStore';
 import { delegateClick } from './dom';
-import { fetchText } from './fetchText';
 import { basePath, storeSlug } from './pageSettings';
+import { fetchText } from './requests';
 import { readShopperState } from './shopperStorage';
 import { showToast } from './toast';
 

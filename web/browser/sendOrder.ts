@@ -3,8 +3,8 @@ import type { CheckoutValues } from '../checkoutFields';
 import type { OrderFailure } from '../orderMessages';
 import type { OrderReceipt, OrderRequest } from '../storeApi';
 import { buildApiPath } from '../storePaths';
-import { fetchText } from './fetchText';
 import { basePath, storeSlug } from './pageSettings';
+import { fetchText } from './requests';
 import { readShopperState, updateShopperState } from './shopperStorage';
 
 const IDEMPOTENCY_KEY_BYTES = 16;
@@ -14,8 +14,7 @@ export async function sendOrder(
   cartLines: readonly CartLine[],
 ): Promise<OrderReceipt | OrderFailure> {
   const lines = cartLines.map(({ productRef, quantity, unitPriceCents }) => ({ productRef, quantity, unitPriceCents }));
-  const content = { ...values, lines };
-  const request: OrderRequest = { ...content, idempotencyKey: getIdempotencyKey(JSON.stringify(content)) };
+  const request: OrderRequest = { ...values, lines, idempotencyKey: getIdempotencyKey() };
   try {
     const replyText = await fetchText(`${buildApiPath(basePath, storeSlug)}/orders`, {
       method: 'POST',
@@ -28,14 +27,14 @@ export async function sendOrder(
   }
 }
 
-/** Returns the same key for the same `fingerprint`, also after a reload, until an order succeeds. */
-function getIdempotencyKey(fingerprint: string): string {
+/** Returns the same key until the server reports its order, also after a reload or an edit. */
+function getIdempotencyKey(): string {
   const { pendingOrder } = readShopperState();
-  if (pendingOrder?.fingerprint === fingerprint) return pendingOrder.idempotencyKey;
+  if (pendingOrder) return pendingOrder.idempotencyKey;
 
   // `crypto.randomUUID` is newer than the oldest supported browsers.
   const bytes = crypto.getRandomValues(new Uint8Array(IDEMPOTENCY_KEY_BYTES));
   const idempotencyKey = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  updateShopperState({ pendingOrder: { idempotencyKey, fingerprint } });
+  updateShopperState({ pendingOrder: { idempotencyKey } });
   return idempotencyKey;
 }

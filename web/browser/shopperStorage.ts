@@ -8,8 +8,8 @@ interface ShopperState {
   lines: CartLine[];
   checkoutValues: CheckoutValues;
   lastOrderLines: CartLine[];
-  /** The latest submission without a receipt. Sending the same content again reuses its key. */
-  pendingOrder: { idempotencyKey: string; fingerprint: string } | null;
+  /** A submission without a receipt, which may have created an order. */
+  pendingOrder: { idempotencyKey: string } | null;
 }
 
 const STORAGE_KEY = `freguesia:v1:${storeSlug}`;

@@ -5,6 +5,9 @@ import { formatStepperLabels } from '../stepperLabels';
 import { changeQuantity } from './cartStore';
 import { delegateClick, getElement, listElements, setText } from './dom';
 
+/** A removed row's successor moves under the finger, where the second tap of a double tap would reach it. */
+const DOUBLE_TAP_MS = 400;
+
 /** Returns the product of the closest `data-product` element. */
 export function readProduct(element: HTMLElement): CartProduct {
   return JSON.parse(element.closest<HTMLElement>('[data-product]')?.dataset.product ?? '');
@@ -29,7 +32,10 @@ export function renderCartSteppers(lines: readonly CartLine[]): void {
 }
 
 export function bindCartSteppers(): void {
-  delegateClick('[data-product] [data-step]', (button) =>
-    changeQuantity(readProduct(button), Number(button.dataset.step)),
-  );
+  let rowRemovedAtMs = -Infinity;
+  delegateClick('[data-product] [data-step]', (button) => {
+    if (performance.now() - rowRemovedAtMs < DOUBLE_TAP_MS) return;
+    changeQuantity(readProduct(button), Number(button.dataset.step));
+    if (!button.isConnected) rowRemovedAtMs = performance.now();
+  });
 }

@@ -11,6 +11,7 @@ import { Photo } from './Photo';
 import { Stepper } from './Stepper';
 import type { StoreProps } from './storeProps';
 
+/** browser/cartView.ts copies the template for each line, and fills in its texts and its stepper's labels. */
 export function CartLines(): VNode {
   return (
     <>

@@ -6,6 +6,7 @@ import { CartLines, CartTotal, EmptyCart } from '../components/CartParts';
 import { CheckoutFields } from '../components/CheckoutFields';
 import { NavigationHeader } from '../components/Headers';
 import { Icon } from '../components/Icon';
+import { OrderSent } from '../components/OrderSent';
 import type { StoreProps } from '../components/storeProps';
 import { WhatsappButton } from '../components/WhatsappButton';
 import { formatStoreTitle, getResellerName } from '../resellerName';
@@ -42,6 +43,9 @@ export function renderCheckoutPage({ site, profile }: StoreProps): string {
                 <div id="whatsapp-fallback" hidden>
                   <WhatsappButton profile={profile} label="Pedir pelo WhatsApp" message="Quero fazer este pedido:" />
                 </div>
+                <a id="earlier-order-link" className="button secondary" hidden>
+                  Ver o pedido enviado
+                </a>
                 <CartTotal />
                 <button id="submit-button" className="button">
                   Enviar pedido
@@ -51,7 +55,22 @@ export function renderCheckoutPage({ site, profile }: StoreProps): string {
           </fieldset>
         </form>
       </main>
+      <OrderSentTemplate site={site} profile={profile} />
     </div>,
+  );
+}
+
+/** browser/orderSent.ts fills in the number, and sets the URL that the link reloads. */
+function OrderSentTemplate({ site, profile }: StoreProps): VNode {
+  const summaryLink = (
+    <a className="button" href="?">
+      Ver resumo do pedido
+    </a>
+  );
+  return (
+    <template id="order-sent-template">
+      <OrderSent site={site} profile={profile} confirmationNumber="" primaryAction={summaryLink} />
+    </template>
   );
 }
 

@@ -1,10 +1,10 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { formatMoney } from '@freguesia/domain/money';
-import { buildStoreUrl } from '@freguesia/domain/storeUrls';
 import { insertNonBreakingSpaces } from '@freguesia/domain/text';
+import type { VNode } from 'preact';
 import type { CartLine } from '../cart';
-import { EmptyState } from '../components/EmptyState';
+import { OrderSent } from '../components/OrderSent';
 import { Photo } from '../components/Photo';
 import type { StoreProps } from '../components/storeProps';
 import { WhatsappButton } from '../components/WhatsappButton';
@@ -20,48 +20,43 @@ export interface OrderSummary {
 }
 
 export function renderOrderSentPage({ site, profile, order }: StoreProps & { order: OrderSummary }): string {
-  const resellerName = getResellerName(profile);
   return renderDocument(
     { site, title: `Pedido enviado · ${formatStoreTitle(profile)}` },
-    <div className="page narrow">
-      <main className="centered order-sent">
-        <EmptyState
-          icon="check"
-          headingTag="h1"
-          title="Pedido enviado!"
-          message={`${resellerName} vai falar com você pelo WhatsApp para combinar o pagamento e a entrega.`}
-        />
-        <section className="card" aria-label="Resumo do pedido">
-          <p className="confirmation">
-            <span className="eyebrow">Número do pedido </span>
-            <strong id="confirmation-number">{order.confirmationNumber}</strong>
-          </p>
-          <ul>
-            {order.lines.map((line) => (
-              <li key={line.productRef} className="line">
-                <Photo url={line.thumbnailUrl} />
-                <div className="line-text">
-                  <p className="line-name">{insertNonBreakingSpaces(line.name)}</p>
-                  <p className="line-detail">{`${line.quantity} × ${formatMoney(line.unitPriceCents)}`}</p>
-                </div>
-                <p>{formatMoney(line.quantity * line.unitPriceCents)}</p>
-              </li>
-            ))}
-          </ul>
-          <p className="order-total">
-            Total <span>{formatMoney(order.totalCents)}</span>
-          </p>
-        </section>
+    <OrderSent
+      site={site}
+      profile={profile}
+      confirmationNumber={order.confirmationNumber}
+      summary={<OrderLines order={order} />}
+      primaryAction={
         <WhatsappButton
           profile={profile}
-          label={`Avisar ${resellerName} no WhatsApp`}
+          label={`Avisar ${getResellerName(profile)} no WhatsApp`}
           message={`Enviei o pedido ${order.confirmationNumber} pela sua loja:\n${formatOrderLines(order.lines)}`}
           isPrimary
         />
-        <a className="button secondary" href={buildStoreUrl(site.basePath, profile.storeSlug)}>
-          Voltar para a loja
-        </a>
-      </main>
-    </div>,
+      }
+    />,
+  );
+}
+
+function OrderLines({ order }: { order: OrderSummary }): VNode {
+  return (
+    <>
+      <ul>
+        {order.lines.map((line) => (
+          <li key={line.productRef} className="line">
+            <Photo url={line.thumbnailUrl} />
+            <div className="line-text">
+              <p className="line-name">{insertNonBreakingSpaces(line.name)}</p>
+              <p className="line-detail">{`${line.quantity} × ${formatMoney(line.unitPriceCents)}`}</p>
+            </div>
+            <p>{formatMoney(line.quantity * line.unitPriceCents)}</p>
+          </li>
+        ))}
+      </ul>
+      <p className="order-total">
+        Total <span>{formatMoney(order.totalCents)}</span>
+      </p>
+    </>
   );
 }

@@ -149,25 +149,12 @@ button:active,
   box-shadow: 0 0 0 1px var(--border);
 }
 
-.photo img,
-.photo img::after {
+.photo img {
   position: absolute;
   inset: 0;
   width: 100%;
   height: 100%;
   object-fit: contain;
-}
-
-/* An image renders its pseudo-elements only when it fails to load. */
-.photo img::after {
-  content: 'Sem foto';
-  display: grid;
-  place-content: center;
-  box-sizing: border-box;
-  padding: 0 8px;
-  background: var(--inset);
-  color: var(--muted);
-  text-align: center;
 }
 
 .photo:empty {

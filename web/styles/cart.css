@@ -15,8 +15,6 @@
   width: 56px;
   height: 56px;
   border-radius: 10px;
-  font-size: 0.6875rem;
-  line-height: 1.1;
 }
 
 .line-text {

@@ -94,8 +94,7 @@
 }
 
 /* A square as tall as the 10:11 box: a square photo fills the box, and a tall one shows whole. */
-.tile .photo img,
-.product .photo img {
+.tile .photo img {
   left: -5%;
   width: 110%;
 }

@@ -109,6 +109,11 @@
 .order-sent {
   display: grid;
   gap: 12px;
+  outline: 0;
+}
+
+.order-sent ul {
+  border-top: 1px dashed var(--control-border);
 }
 
 .order-sent .photo {
@@ -118,7 +123,6 @@
 
 .confirmation {
   padding: 16px 16px 8px;
-  border-bottom: 1px dashed var(--control-border);
   text-align: center;
 }
 

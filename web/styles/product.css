@@ -4,7 +4,7 @@
 }
 
 .product .photo {
-  aspect-ratio: 10 / 11;
+  aspect-ratio: 1;
   border-radius: 20px;
 }
 

@@ -118,6 +118,21 @@ test('createOrder returns the first receipt for a retry after the product left t
   assert.deepEqual(await sendOrder(request), receipt);
 });
 
+for (const [fieldName, value] of Object.entries({
+  shopperName: 'Outra Pessoa',
+  shopperPhone: '(21) 98888-7777',
+  note: 'Pix',
+  lines: [{ ...CANDLE_LINE, quantity: 2 }],
+})) {
+  test(`createOrder flags the first receipt when its key is repeated with an edit to ${fieldName}`, async () => {
+    const { sendOrder } = createOrderingFixture();
+    const request = createOrderRequestFixture();
+    const receipt = await sendOrder(request);
+
+    assert.deepEqual(await sendOrder({ ...request, [fieldName]: value }), { ...receipt, hasDifferentContent: true });
+  });
+}
+
 test('createOrder does not recreate a deleted order', async () => {
   const { accountData, sendOrder } = createOrderingFixture();
   const request = createOrderRequestFixture();

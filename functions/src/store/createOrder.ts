@@ -1,4 +1,5 @@
 import { createHash, randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { OrderFields, OrderLine } from '@freguesia/domain/documents/order';
 import { isTombstone, type TombstoneFields } from '@freguesia/domain/documents/tombstone';
 import { MAX_AMOUNT_CENTS } from '@freguesia/domain/limits';
@@ -25,7 +26,7 @@ export async function createOrder(services: StoreServices, slugText: string, bod
   // A converted order's sale takes this id, so the hash keeps a client from choosing an existing sale's.
   const orderId = createHash('sha256').update(request.idempotencyKey).digest('hex').slice(0, ORDER_ID_LENGTH);
   const existingOrder = await repository.readOrder(accountId, orderId);
-  if (existingOrder) return buildReceipt(orderId, existingOrder);
+  if (existingOrder) return buildReceipt(request, orderId, existingOrder);
 
   const lines = priceLines(listing, request.lines);
   const totalCents = calculateSubtotalCents(lines);
@@ -43,19 +44,38 @@ export async function createOrder(services: StoreServices, slugText: string, bod
     createdAt: clock.now(),
   };
   const wasInserted = await repository.insertOrder(accountId, orderId, order);
-  if (!wasInserted) return buildReceipt(orderId, await repository.readOrder(accountId, orderId));
+  if (!wasInserted) return buildReceipt(request, orderId, await repository.readOrder(accountId, orderId));
 
   // An account deleted during this request may have been erased already, and must not keep the shopper's data.
   if ((await repository.readAccount(accountId))?.status === 'deleted') {
     await repository.deleteOrder(accountId, orderId);
     throw new StoreError({ errorCode: 'storeUnavailable' });
   }
-  return buildReceipt(orderId, order);
+  return buildReceipt(request, orderId, order);
 }
 
-function buildReceipt(orderId: string, order: OrderFields | TombstoneFields | undefined): OrderReceipt {
+function buildReceipt(
+  request: OrderRequest,
+  orderId: string,
+  order: OrderFields | TombstoneFields | undefined,
+): OrderReceipt {
   if (!order || isTombstone(order)) throw new StoreError({ errorCode: 'orderDeleted' });
-  return { orderId, confirmationNumber: order.confirmationNumber };
+  const receipt = { orderId, confirmationNumber: order.confirmationNumber };
+  return hasSameContent(request, order) ? receipt : { ...receipt, hasDifferentContent: true };
+}
+
+function hasSameContent(request: OrderRequest, order: OrderFields): boolean {
+  const orderLines = order.lines.map(({ productRef, quantity, unitPriceCents }) => ({
+    productRef,
+    quantity,
+    unitPriceCents,
+  }));
+  return (
+    request.shopperName === order.shopperName &&
+    request.shopperPhone === order.shopperPhone &&
+    request.note === (order.note ?? '') &&
+    isDeepStrictEqual(request.lines, orderLines)
+  );
 }
 
 /** Throws `cartChanged` unless every product is in `listing` at the price that the shopper saw. */

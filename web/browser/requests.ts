@@ -12,3 +12,9 @@ export async function fetchText(url: string, options: RequestInit = {}): Promise
     window.clearTimeout(timeoutId);
   }
 }
+
+/** Returns an empty document when the request fails. */
+export async function fetchDocument(url: string): Promise<Document> {
+  const html = await fetchText(url).catch(() => '');
+  return new DOMParser().parseFromString(html, 'text/html');
+}
