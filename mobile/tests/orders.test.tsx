@@ -43,6 +43,29 @@ test('the order detail shows the profit at her discount', async () => {
   expect(screen.getByText('Seu lucro: R$ 60,81')).toBeOnTheScreen();
 });
 
+test("the order detail shows the shopper's note", async () => {
+  await renderApp({ route: ORDER_ROUTE });
+
+  expect(screen.getByText(/Pode entregar na portaria/)).toBeOnTheScreen();
+});
+
+test.each([
+  [ORDER_ID, /cliente nova/],
+  ['order-bia-castro', /já é cliente/],
+])('the detail of %s says whether the shopper is a customer', async (orderId, expectedText) => {
+  await renderApp({ route: `/orders/${orderId}` });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the order detail opens the shopper's WhatsApp", async () => {
+  const app = await renderApp({ route: ORDER_ROUTE });
+
+  await pressControl('Abrir conversa no WhatsApp');
+
+  expect(app.openedUrls).toEqual(['https://api.whatsapp.com/send?phone=5511900000177']);
+});
+
 test('a cancelled rejection leaves the order new', async () => {
   expect(readOrder(await rejectOrder(false)).status).toBe('new');
 });
