@@ -3,7 +3,7 @@
 export const STYLESHEET_FILE_NAME = 'store.css';
 
 /** Each is an entry point in browser/, bundled to `${scriptName}.js`. */
-export const SCRIPT_NAMES = ['catalogPage', 'productPage', 'checkoutPage'] as const;
+export const SCRIPT_NAMES = ['catalogPage', 'productPage', 'checkoutPage', 'orderSentPage'] as const;
 export type ScriptName = (typeof SCRIPT_NAMES)[number];
 
 /** Holds the files that are served by URL. The stylesheet and the scripts are inlined instead. */

@@ -26,6 +26,7 @@ export function loadSite(storeBaseUrl: string, assetsDirectory: string): Site {
       catalogPage: readAsset('catalogPage.js'),
       productPage: readAsset('productPage.js'),
       checkoutPage: readAsset('checkoutPage.js'),
+      orderSentPage: readAsset('orderSentPage.js'),
     },
     publicDirectory: path.join(assetsDirectory, PUBLIC_DIRECTORY_NAME),
   };

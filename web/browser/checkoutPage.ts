@@ -7,11 +7,11 @@ import { saveCart, subscribeToCart } from './cartStore';
 import { bindCart } from './cartView';
 import { bindCheckoutFields, validateCheckoutFields } from './checkoutForm';
 import { getElement } from './dom';
-import { showOrderSent } from './orderSent';
 import { basePath, storeSlug } from './pageSettings';
 import { bindPhotoFallback } from './photoFallback';
 import { sendOrder } from './sendOrder';
 import { readShopperState, updateShopperState } from './shopperStorage';
+import { showOrderSent } from './showOrderSent';
 import { bindCartSteppers } from './steppers';
 
 const controls = getElement<HTMLFieldSetElement>('#checkout-controls');
@@ -27,6 +27,8 @@ async function submitOrder(event: Event): Promise<void> {
   const values = validateCheckoutFields();
   if (!values) return;
 
+  // Submitting beside the notice of an earlier order asks for a second one.
+  if (!earlierOrderLink.hidden) updateShopperState({ pendingOrder: null });
   const { lines } = readShopperState();
   showSending();
   const reply = await sendOrder(values, lines);
@@ -60,7 +62,6 @@ async function completeOrder(receipt: OrderReceipt, orderedLines: CartLine[]): P
 
 /** The shopper edited the cart or the form after a lost reply. She decides whether to send a second order. */
 function showEarlierOrder({ orderId, confirmationNumber }: OrderReceipt): void {
-  updateShopperState({ pendingOrder: null });
   controls.disabled = false;
   submitError.textContent = `A loja já recebeu seu pedido ${confirmationNumber}, sem o que você mudou depois.`;
   submitButton.textContent = 'Enviar mais um pedido';

@@ -60,7 +60,7 @@ export function renderCheckoutPage({ site, profile }: StoreProps): string {
   );
 }
 
-/** browser/orderSent.ts fills in the number, and sets the URL that the link reloads. */
+/** browser/showOrderSent.ts fills in the number, and sets the URL that the link reloads. */
 function OrderSentTemplate({ site, profile }: StoreProps): VNode {
   const summaryLink = (
     <a className="button" href="?">

@@ -20,8 +20,9 @@ export interface OrderSummary {
 }
 
 export function renderOrderSentPage({ site, profile, order }: StoreProps & { order: OrderSummary }): string {
+  const title = `Pedido enviado · ${formatStoreTitle(profile)}`;
   return renderDocument(
-    { site, title: `Pedido enviado · ${formatStoreTitle(profile)}` },
+    { site, title, script: { name: 'orderSentPage', storeSlug: profile.storeSlug } },
     <OrderSent
       site={site}
       profile={profile}

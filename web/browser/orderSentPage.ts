@@ -1,0 +1,3 @@
+import { bindPhotoFallback } from './photoFallback';
+
+bindPhotoFallback();
