@@ -2,7 +2,7 @@ import { sumBy } from '@freguesia/domain/arrays';
 import type { OrderLine } from '@freguesia/domain/documents/order';
 import { MAX_LINE_COUNT, MAX_ORDER_QUANTITY } from '@freguesia/domain/limits';
 import type { ParseResult } from '@freguesia/domain/parseResult';
-import type { CartChange, StoreProduct } from './storeApi';
+import type { CartChange, OrderRequest, StoreProduct } from './storeApi';
 
 /** Holds all that the cart displays, so that it renders on any page without a request. */
 export interface CartLine extends OrderLine {
@@ -18,6 +18,10 @@ export const CART_ERROR_MESSAGES = {
 
 export function selectCartProduct({ productRef, name, priceCents, thumbnailUrl }: StoreProduct): CartProduct {
   return { productRef, name, unitPriceCents: priceCents, thumbnailUrl };
+}
+
+export function selectRequestLines(lines: readonly OrderLine[]): OrderRequest['lines'] {
+  return lines.map(({ productRef, quantity, unitPriceCents }) => ({ productRef, quantity, unitPriceCents }));
 }
 
 export function getQuantity(lines: readonly CartLine[], productRef: string): number {

@@ -1,4 +1,4 @@
-import type { CartLine } from '../cart';
+import { selectRequestLines, type CartLine } from '../cart';
 import type { CheckoutValues } from '../checkoutFields';
 import type { OrderFailure } from '../orderMessages';
 import type { OrderReceipt, OrderRequest } from '../storeApi';
@@ -13,7 +13,7 @@ export async function sendOrder(
   values: CheckoutValues,
   cartLines: readonly CartLine[],
 ): Promise<OrderReceipt | OrderFailure> {
-  const lines = cartLines.map(({ productRef, quantity, unitPriceCents }) => ({ productRef, quantity, unitPriceCents }));
+  const lines = selectRequestLines(cartLines);
   const request: OrderRequest = { ...values, lines, idempotencyKey: getIdempotencyKey() };
   try {
     const replyText = await fetchText(`${buildApiPath(basePath, storeSlug)}/orders`, {

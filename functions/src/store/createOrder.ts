@@ -4,6 +4,7 @@ import type { OrderFields, OrderLine } from '@freguesia/domain/documents/order';
 import { isTombstone, type TombstoneFields } from '@freguesia/domain/documents/tombstone';
 import { MAX_AMOUNT_CENTS } from '@freguesia/domain/limits';
 import { calculateSubtotalCents } from '@freguesia/domain/sales/saleAmounts';
+import { selectRequestLines } from '@freguesia/web/cart';
 import type { CartChange, OrderReceipt, OrderRequest } from '@freguesia/web/storeApi';
 import type { RateLimit } from '../shared/rateLimit';
 import { getStore } from './getStore';
@@ -26,7 +27,7 @@ export async function createOrder(services: StoreServices, slugText: string, bod
   // A converted order's sale takes this id, so the hash keeps a client from choosing an existing sale's.
   const orderId = createHash('sha256').update(request.idempotencyKey).digest('hex').slice(0, ORDER_ID_LENGTH);
   const existingOrder = await repository.readOrder(accountId, orderId);
-  if (existingOrder) return buildReceipt(request, orderId, existingOrder);
+  if (existingOrder) return buildRetryReceipt(request, orderId, existingOrder);
 
   const lines = priceLines(listing, request.lines);
   const totalCents = calculateSubtotalCents(lines);
@@ -44,17 +45,17 @@ export async function createOrder(services: StoreServices, slugText: string, bod
     createdAt: clock.now(),
   };
   const wasInserted = await repository.insertOrder(accountId, orderId, order);
-  if (!wasInserted) return buildReceipt(request, orderId, await repository.readOrder(accountId, orderId));
+  if (!wasInserted) return buildRetryReceipt(request, orderId, await repository.readOrder(accountId, orderId));
 
   // An account deleted during this request may have been erased already, and must not keep the shopper's data.
   if ((await repository.readAccount(accountId))?.status === 'deleted') {
     await repository.deleteOrder(accountId, orderId);
     throw new StoreError({ errorCode: 'storeUnavailable' });
   }
-  return buildReceipt(request, orderId, order);
+  return { orderId, confirmationNumber: order.confirmationNumber };
 }
 
-function buildReceipt(
+function buildRetryReceipt(
   request: OrderRequest,
   orderId: string,
   order: OrderFields | TombstoneFields | undefined,
@@ -65,16 +66,11 @@ function buildReceipt(
 }
 
 function hasSameContent(request: OrderRequest, order: OrderFields): boolean {
-  const orderLines = order.lines.map(({ productRef, quantity, unitPriceCents }) => ({
-    productRef,
-    quantity,
-    unitPriceCents,
-  }));
   return (
     request.shopperName === order.shopperName &&
     request.shopperPhone === order.shopperPhone &&
     request.note === (order.note ?? '') &&
-    isDeepStrictEqual(request.lines, orderLines)
+    isDeepStrictEqual(request.lines, selectRequestLines(order.lines))
   );
 }
 
