@@ -42,9 +42,7 @@ export function filterBySearchText<Entry extends { searchText: string }>(
     // "400ml" also finds "400 ml", and "fps50" finds "fps 50".
     const spacedTerm = term.replace(/\d(?=[a-z])|[a-z](?=\d)/g, '$& ');
     matches = matches.filter(
-      spacedTerm === term
-        ? (entry) => entry.searchText.includes(term)
-        : (entry) => entry.searchText.includes(term) || entry.searchText.includes(spacedTerm),
+      (entry) => entry.searchText.includes(term) || (spacedTerm !== term && entry.searchText.includes(spacedTerm)),
     );
   }
   return matches;

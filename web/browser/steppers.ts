@@ -5,7 +5,7 @@ import { formatStepperLabels } from '../stepperLabels';
 import { changeQuantity } from './cartStore';
 import { delegateClick, getElement, listElements, setText } from './dom';
 
-/** A removed row's successor moves under the finger, where the second tap of a double tap would reach it. */
+/** Stepper clicks are ignored for this long after a row is removed, since the next row takes its position. */
 const DOUBLE_TAP_MS = 400;
 
 /** Returns the product of the closest `data-product` element. */

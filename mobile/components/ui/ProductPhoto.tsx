@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.inset,
   },
-  // Most catalog photos have a white background, which this continues around one that is not square.
+  // Pads a photo that is not square with white, the background of most catalog photos.
   image: { backgroundColor: colors.card },
   fullWidth: { width: '100%', aspectRatio: 1, borderRadius: radii.card },
 });
