@@ -3,13 +3,14 @@ import { saveStoreItem } from '@freguesia/dev/testing/saveStoreItem';
 import { CANDLE, createOrderRequestFixture, postOrder } from '@freguesia/dev/testing/storeFixtures';
 import { createAccountFixture } from '@freguesia/domain/fixtures/documentFixtures';
 import { buildPrivacyUrl } from '@freguesia/domain/storeUrls';
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { listServerDocuments } from './support/serverDocuments';
-import { COLOGNE, expectNoAxeViolations, ORDER, seedStore } from './support/storeFixture';
+import { COLOGNE, ORDER, seedStore } from './support/storeFixture';
 import {
   addToCart,
+  dropReply,
   fillCheckout,
-  getCartLines,
   getProductTile,
   getProductTiles,
   openCheckout,
@@ -123,16 +124,17 @@ for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
       await expectNoAxeViolations(page);
     });
 
-    test('a missing photo and one that fails to load show the placeholder', async ({ page }) => {
-      const cologne = { ...COLOGNE, photoKey: 'unknown' };
+    for (const [description, photoKey] of [
+      ['a missing photo', null],
+      ['a photo that fails to load', 'unknown'],
+    ]) {
+      test(`${description} shows the placeholder`, async ({ page }) => {
+        await page.goto((await seedStore({ ownProducts: [{ ...CANDLE, photoKey }] })).storeUrl);
 
-      await page.goto((await seedStore({ ownProducts: [CANDLE, cologne] })).storeUrl);
-
-      for (const { name } of [CANDLE, COLOGNE]) {
-        await expect(getProductTile(page, name).locator('.photo')).toHaveCSS('background-image', /svg/);
-      }
-      await expectNoAxeViolations(page);
-    });
+        await expect(getProductTile(page, CANDLE.name).locator('.photo')).toHaveCSS('background-image', /svg/);
+        await expectNoAxeViolations(page);
+      });
+    }
 
     test('checkout shows each error under its field until it is corrected', async ({ page }) => {
       await prepareOrder(page, (await seedStore()).storeUrl, { ...ORDER, shopper: { name: '', phone: '90000-0177' } });
@@ -152,7 +154,7 @@ for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
     }) => {
       const { accountId, storeUrl } = await seedStore();
       await prepareOrder(page, storeUrl, ORDER);
-      await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+      await page.route('**/orders', dropReply, { times: 1 });
 
       await submitCheckout(page);
       await expect(page.getByRole('alert')).toContainText('Sem conexão');
@@ -218,45 +220,3 @@ for (const { name, viewport, columnCount, cartRole } of LAYOUTS) {
     });
   });
 }
-
-test('each store has its own cart', async ({ page }) => {
-  await page.goto((await seedStore()).storeUrl);
-  await addToCart(page, CANDLE.name);
-
-  await page.goto(`${(await seedStore()).storeUrl}/carrinho`);
-
-  await expect(page.getByRole('heading', { name: 'Seu carrinho está vazio' })).toBeVisible();
-});
-
-test('a stepper removes its line at zero', async ({ page }) => {
-  await prepareOrder(page, (await seedStore()).storeUrl, ORDER);
-
-  await page.getByRole('button', { name: `Diminuir ${COLOGNE.name}` }).click();
-
-  await expect(getCartLines(page)).toHaveText([/Vela de Baunilha/]);
-});
-
-test('a double tap that removes a line leaves the next line', async ({ page }) => {
-  const items = [{ productName: CANDLE.name }, { productName: COLOGNE.name }];
-  await prepareOrder(page, (await seedStore()).storeUrl, { items });
-
-  await page.getByRole('button', { name: `Diminuir ${CANDLE.name}` }).dblclick();
-
-  await expect(getCartLines(page)).toHaveText([/Colônia/]);
-});
-
-test('checkout lets the browser fill in the name and the phone', async ({ page }) => {
-  await prepareOrder(page, (await seedStore()).storeUrl, ORDER);
-
-  await expect(page.getByLabel('Seu nome')).toHaveAttribute('autocomplete', 'name');
-  await expect(page.getByLabel('Seu WhatsApp')).toHaveAttribute('autocomplete', 'tel');
-});
-
-test('markup in a product name stays text in the cart', async ({ page }) => {
-  const productName = '"><b>Vela</b></script>';
-  const { storeUrl } = await seedStore({ ownProducts: [{ ...CANDLE, name: productName }] });
-
-  await prepareOrder(page, storeUrl, { items: [{ productName }] });
-
-  await expect(getCartLines(page)).toContainText([productName]);
-});

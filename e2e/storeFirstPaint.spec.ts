@@ -1,9 +1,8 @@
-import { seedAccount } from '@freguesia/dev/testing/seedAccount';
-import { CANDLE, createStoreFixture } from '@freguesia/dev/testing/storeFixtures';
+import { CANDLE } from '@freguesia/dev/testing/storeFixtures';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { seedStore } from './support/storeFixture';
 import { addToCart, getProductTile, getProductTiles, searchStore } from './support/storePage';
-import { getStoreUrl } from './support/testEnvironment';
 
 const PRODUCT_COUNT = 20;
 const LAST_PRODUCT_NAME = 'Vela z"></noscript><b>grande</b>';
@@ -18,10 +17,10 @@ test.beforeAll(async () => {
     id: `candle-${index}`,
     name: index === 0 ? LAST_PRODUCT_NAME : `Vela ${index}`,
   }));
-  storeUrl = getStoreUrl((await seedAccount(createStoreFixture({ ownProducts }, []))).storeSlug);
+  storeUrl = (await seedStore({ ownProducts })).storeUrl;
 });
 
-/** Holds back the work that follows the first paint, until a `releaseframe` event. */
+/** Defers animation frame callbacks until a `releaseframe` event. */
 async function openFirstPaint(page: Page) {
   await page.addInitScript(() => {
     window.requestAnimationFrame = (callback) => window.addEventListener('releaseframe', callback);

@@ -1,19 +1,20 @@
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { listServerDocuments } from './support/serverDocuments';
-import { expectNoAxeViolations, ORDER, seedStore } from './support/storeFixture';
-import { prepareOrder, readConfirmationNumber, submitCheckout } from './support/storePage';
+import { ORDER, seedStore } from './support/storeFixture';
+import {
+  dropReply,
+  dropRequest,
+  prepareOrder,
+  readConfirmationNumber,
+  retryWithNote,
+  submitCheckout,
+} from './support/storePage';
 
-const dropRequest = (route) => route.abort();
-const dropReply = (route) => route.fetch().then(() => route.abort());
-
-async function retryWithNewNote(page, handleFirstRequest) {
+async function sendEditedOrder(page, failRequest) {
   const { accountId, storeUrl } = await seedStore();
   await prepareOrder(page, storeUrl, ORDER);
-  await page.route('**/orders', handleFirstRequest, { times: 1 });
-  await submitCheckout(page);
-  await page.getByText('Sem conexão').waitFor();
-  await page.getByLabel('Recado (opcional)').fill('Pix');
-  await page.getByRole('button', { name: 'Tentar de novo' }).click();
+  await retryWithNote(page, failRequest, 'Pix');
   return accountId;
 }
 
@@ -38,14 +39,14 @@ test('a double tap and a reload of Order Sent create one order', async ({ page }
 });
 
 test('an edit after a lost request goes into the order', async ({ page }) => {
-  const accountId = await retryWithNewNote(page, dropRequest);
+  const accountId = await sendEditedOrder(page, dropRequest);
 
   const confirmationNumber = await readConfirmationNumber(page);
   expect(await listServerDocuments(accountId, 'orders')).toMatchObject([{ confirmationNumber, note: 'Pix' }]);
 });
 
 test('an edit after a lost reply reports the first order instead of creating another', async ({ page }) => {
-  const accountId = await retryWithNewNote(page, dropReply);
+  const accountId = await sendEditedOrder(page, dropReply);
 
   await expect(page.getByRole('alert')).toContainText('A loja já recebeu seu pedido');
   await expectNoAxeViolations(page);
@@ -55,7 +56,7 @@ test('an edit after a lost reply reports the first order instead of creating ano
 });
 
 test('a shopper who was told of her first order can send a second', async ({ page }) => {
-  const accountId = await retryWithNewNote(page, dropReply);
+  const accountId = await sendEditedOrder(page, dropReply);
 
   await page.getByRole('button', { name: 'Enviar mais um pedido' }).click();
 

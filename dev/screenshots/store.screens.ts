@@ -2,11 +2,13 @@ import { buildPrivacyUrl } from '@freguesia/domain/storeUrls';
 import { expect, test, type Page } from '@playwright/test';
 import {
   addToCart,
+  dropReply,
   fillCheckout,
   getProductTiles,
   openCheckout,
   prepareOrder,
   readConfirmationNumber,
+  retryWithNote,
   searchStore,
   submitCheckout,
 } from '../../e2e/support/storePage';
@@ -134,11 +136,7 @@ test('store: refused orders', async ({ page, context }) => {
 
 test('store: lost replies', async ({ page }) => {
   await prepareOrder(page, server.addStore(buildDemoAccount(getDemoOptions())).storeUrl, ORDER);
-  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await submitCheckout(page);
-  await page.getByText('Sem conexão').waitFor();
-  await page.getByLabel('Recado (opcional)').fill('Vou pagar no Pix');
-  await page.getByRole('button', { name: 'Tentar de novo' }).click();
+  await retryWithNote(page, dropReply, 'Vou pagar no Pix');
   await page.getByText('A loja já recebeu').waitFor();
   await captureStore(page, 'cart-earlier-order');
 

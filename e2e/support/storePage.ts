@@ -1,6 +1,6 @@
 // A shopper's actions in the web store. Each works at phone and desktop widths.
 
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 interface Shopper {
   name: string;
@@ -55,6 +55,29 @@ export async function fillCheckout(page: Page, { name, phone, note = '' }: Shopp
 
 export async function submitCheckout(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Enviar pedido' }).click();
+}
+
+export function dropRequest(route: Route): Promise<void> {
+  return route.abort();
+}
+
+/** The server handles the request, and the page gets a network failure. */
+export async function dropReply(route: Route): Promise<void> {
+  await route.fetch();
+  await route.abort();
+}
+
+/** Submits the checkout, fails that request with `failRequest`, types `note` and submits again. */
+export async function retryWithNote(
+  page: Page,
+  failRequest: (route: Route) => Promise<void>,
+  note: string,
+): Promise<void> {
+  await page.route('**/orders', failRequest, { times: 1 });
+  await submitCheckout(page);
+  await page.getByText('Sem conexão').waitFor();
+  await page.getByLabel('Recado (opcional)').fill(note);
+  await page.getByRole('button', { name: 'Tentar de novo' }).click();
 }
 
 /** Waits for the Order Sent page. */
