@@ -136,6 +136,22 @@ test('customer merge', async ({ app, page }) => {
   await app.capture('customers/sheet-merge-notes-too-long');
 });
 
+test('customer merge after a change on another phone', async ({ app, page }) => {
+  await app.open('/customers/customer-1', { scenario: 'empty', accountData: buildDuplicates(1) });
+  await page.evaluate(() => window.preview.setOnline(false));
+  await pressButton(page, 'Juntar');
+  await app.capture('customers/sheet-merge-offline');
+  await pressButton(page, 'Juntar cadastros');
+  await page.getByText('Agora é um cadastro só').waitFor();
+  await page.evaluate(() => {
+    const { server, accountId } = window.preview;
+    server.writeDocument(accountId, 'customers', 'customer-2', { notes: 'Alergia a lavanda' });
+    window.preview.setOnline(true);
+  });
+  await pressButton(page, 'Resolver');
+  await app.capture('customers/merge-failed');
+});
+
 test('contact import', async ({ app, page }) => {
   const customers = [createCustomerFixture({ name: 'Ângela', phone: '5511976540102' })];
   await app.open('/customers/import', { scenario: 'empty', accountData: { customers } });

@@ -139,6 +139,25 @@ test('offline, pending and failed payments', async ({ app, page }) => {
   await app.capture('ledger/sync-sales-failed');
 });
 
+test('payment removal after a change on another phone', async ({ app, page }) => {
+  const sale = createSaleFixture({ payments: [createPaymentFixture()] });
+  const accountData = { customers: [createCustomerFixture()], sales: [sale] };
+  await app.open(`/sales/${sale.id}`, { scenario: 'empty', accountData });
+  await page.evaluate(() => window.preview.setOnline(false));
+  await page.getByRole('checkbox', { name: 'Paga: parcela única' }).click();
+  await page.getByText('ainda deve').waitFor();
+  const changedSale = createSaleFixture({
+    lines: [createSaleLineFixture({ unitPriceCents: 20_000 })],
+    payments: [createPaymentFixture({ amountCents: 20_000 })],
+  });
+  await page.evaluate(({ id, ...fields }) => {
+    window.preview.server.writeDocument(window.preview.accountId, 'sales', id, fields);
+    window.preview.setOnline(true);
+  }, changedSale);
+  await page.getByRole('button', { name: 'Resolver' }).click();
+  await app.capture('ledger/payment-removal-failed');
+});
+
 test('long names and large amounts', async ({ app, page }) => {
   await app.open('/sales', { scenario: 'overflow' });
   await app.capture('ledger/overflow-sales', { height: 844 });
