@@ -5,6 +5,14 @@ import { startBackend } from './support/backend';
 import { runProcess } from './support/childProcess';
 import { runScript } from './support/runScript';
 
+const TEST_RUNNER_OPTIONS = [
+  '--test-reporter=spec',
+  // The Firebase SDKs keep connections open after the last test.
+  '--test-force-exit',
+  // Every phone listens to `networks`, and the emulator fails a write whose listener disconnects during the commit.
+  '--test-concurrency=1',
+];
+
 runScript(async () => {
   const { values, positionals } = parseArgs({
     options: { 'without-functions': { type: 'boolean' } },
@@ -17,8 +25,7 @@ runScript(async () => {
   await runProcess({
     name: 'The emulator tests',
     command: process.execPath,
-    // The Firebase SDKs keep connections open after the last test.
-    args: ['--import', 'tsx', '--test', '--test-reporter=spec', '--test-force-exit', ...testFiles],
+    args: ['--import', 'tsx', '--test', ...TEST_RUNNER_OPTIONS, ...testFiles],
     env: EMULATOR_ENVIRONMENT,
   });
 });

@@ -6,14 +6,17 @@ type ProxyMode = 'online' | 'offline' | 'stalled' | 'holdingReplies';
 
 interface LoopbackProxy {
   port: number;
-  /** `offline` closes every connection, with whatever it was holding. */
+  /**
+   * `offline` closes the client's side of every connection, with whatever it was holding. The target's side stays open
+   * until `close`, because the Firestore emulator fails a write whose listener disconnects during the commit.
+   */
   setMode(mode: ProxyMode): void;
   close(): void;
 }
 
 /** Starts a TCP proxy from a free loopback port to `targetPort` on loopback. */
 export async function startLoopbackProxy(targetPort: number): Promise<LoopbackProxy> {
-  const connections = new Set<{ client: Socket; upstream: Socket }>();
+  const connections: { client: Socket; upstream: Socket }[] = [];
   let mode: ProxyMode = 'online';
 
   function setPaused(socket: Socket, isPaused: boolean): void {
@@ -33,16 +36,15 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
   function forwardData(source: Socket, destination: Socket): void {
     source.setNoDelay();
     source.on('data', (chunk) => destination.write(chunk));
-    source.on('error', () => destination.destroy());
-    source.on('close', () => destination.destroy());
+    source.on('error', () => source.destroy());
   }
 
   const server = createServer((client) => {
-    const connection = { client, upstream: connect(targetPort, LOOPBACK_HOST) };
-    connections.add(connection);
-    client.on('close', () => connections.delete(connection));
-    forwardData(client, connection.upstream);
-    forwardData(connection.upstream, client);
+    const upstream = connect(targetPort, LOOPBACK_HOST);
+    connections.push({ client, upstream });
+    forwardData(client, upstream);
+    forwardData(upstream, client);
+    upstream.on('close', () => client.destroy());
     setMode(mode);
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
@@ -51,7 +53,7 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
     port: (server.address() as AddressInfo).port,
     setMode,
     close() {
-      setMode('offline');
+      connections.forEach(({ upstream }) => upstream.destroy());
       server.close();
     },
   };
