@@ -15,6 +15,7 @@ export const DEV_PORTS = {
   auth: 9099,
   firestore: 8080,
   firestoreWebSocket: 9150,
+  firestoreProxy: 8027,
   functions: 5001,
   emulatorHub: 4400,
   smtp: 2525,

@@ -2,6 +2,7 @@ import { createAuthPersistence, createPhoneServices } from '@freguesia/mobile/ad
 import { createSystemServices } from '@freguesia/mobile/adapters/systemServices';
 import { registerApp } from '@freguesia/mobile/registerApp';
 import Constants from 'expo-constants';
+import { DEV_PORTS } from './devSettings';
 import { createEmulatorServices } from './emulatorServices';
 
 // The emulators run on the computer that serves the bundle.
@@ -11,5 +12,5 @@ if (!host) throw new Error('expoConfig.hostUri is missing: load the app from `np
 registerApp({
   ...createSystemServices(),
   ...createPhoneServices(),
-  ...createEmulatorServices(host, createAuthPersistence()),
+  ...createEmulatorServices(host, createAuthPersistence(), DEV_PORTS.firestoreProxy),
 });

@@ -1,6 +1,7 @@
 import { createSystemServices } from '@freguesia/mobile/adapters/systemServices';
 import type { Services } from '@freguesia/mobile/lib/services';
 import { browserLocalPersistence } from 'firebase/auth';
+import { DEV_PORTS } from '../devSettings';
 import { createEmulatorServices } from '../emulatorServices';
 import { createFailureInjector } from '../standIns/failureInjector';
 import { parseScenarioName } from '../standIns/scenarios';
@@ -20,7 +21,11 @@ export function createPreviewServices(
   }
 
   const systemServices = createSystemServices();
-  const emulatorServices = createEmulatorServices(window.location.hostname, browserLocalPersistence);
+  const emulatorServices = createEmulatorServices(
+    window.location.hostname,
+    browserLocalPersistence,
+    DEV_PORTS.firestoreProxy,
+  );
   const phone = createStandInPhone(options, systemServices.clock, createFailureInjector());
   return { services: { ...systemServices, ...emulatorServices, ...phone.services }, controls: phone.controls };
 }

@@ -4,6 +4,7 @@ import type { InboxMessage } from '../../inbox/inboxMessage';
 import { startInboxServer } from '../../inbox/inboxServer';
 import { startModelServer } from '../../model/modelServer';
 import { startEmulators } from './emulators';
+import { startFirestoreProxy } from './firestoreProxy';
 import { LOOPBACK_HOSTS, type Hosts } from './hosts';
 import { resolveFromRoot } from './paths';
 import { assertEmulatorToolsInstalled, assertPortsAvailable } from './prerequisites';
@@ -22,8 +23,19 @@ export async function startBackend({
   onEmail,
 }: BackendOptions = {}): Promise<void> {
   assertEmulatorToolsInstalled();
-  await assertPortsAvailable(hosts.bindHost, ['auth', 'firestore', 'firestoreWebSocket', 'functions']);
+  await assertPortsAvailable(hosts.bindHost, [
+    'auth',
+    'firestore',
+    'firestoreWebSocket',
+    'firestoreProxy',
+    'functions',
+  ]);
   await assertPortsAvailable(LOOPBACK_HOST, ['emulatorHub', 'smtp', 'inbox', 'model']);
+  await startFirestoreProxy({
+    host: hosts.bindHost,
+    port: DEV_PORTS.firestoreProxy,
+    emulatorPort: DEV_PORTS.firestore,
+  });
   if (withoutFunctions) return startEmulators(['auth', 'firestore'], hosts);
 
   await bundleFunctions({
