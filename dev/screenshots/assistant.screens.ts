@@ -10,6 +10,10 @@ test('consent and weekly summary', async ({ app, page }) => {
   await app.capture('assistant/consent');
   await page.getByRole('button', { name: 'Autorizar' }).click();
   await page.getByRole('button', { name: 'Resumo da semana' }).click();
+  await app.capture('assistant/weekly-summary-empty');
+
+  await app.open('/profile');
+  await page.getByRole('button', { name: 'Resumo da semana' }).click();
   await app.capture('assistant/weekly-summary');
 });
 

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@freguesia/domain/calendarDate';
 import { formatRelativeDate } from '@freguesia/domain/dateFormat';
 import { formatList } from '@freguesia/domain/text';
+import type { WriteErrorCode } from '@freguesia/domain/writes/write';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeMutationFailure } from '../../lib/account/failureMessages';
@@ -18,6 +19,13 @@ import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 
 const MAX_LISTED_DEPENDENT_COUNT = 5;
+/** A retry would get the same refusal, so discarding is the main action. */
+const PERMANENT_ERROR_CODES: readonly WriteErrorCode[] = [
+  'customerChanged',
+  'documentDeleted',
+  'documentExists',
+  'orderAlreadyResolved',
+];
 
 export function UnsentMutationCard({ mutation }: { mutation: QueuedMutation }): ReactElement {
   const { sync } = useSignedInAccount();
@@ -25,6 +33,7 @@ export function UnsentMutationCard({ mutation }: { mutation: QueuedMutation }): 
   const showToast = useShowToast();
   const today = useToday();
   const { id, description, createdAt, failure } = mutation;
+  const isPermanentFailure = PERMANENT_ERROR_CODES.some((errorCode) => errorCode === failure?.errorCode);
 
   function showStorageFailure(): void {
     showToast({ message: describeMutationFailure({ errorCode: 'storageFailed', details: {} }), isError: true });
@@ -61,10 +70,16 @@ export function UnsentMutationCard({ mutation }: { mutation: QueuedMutation }): 
           <ButtonRow>
             <Button
               size="small"
+              variant={isPermanentFailure ? 'secondary' : 'primary'}
               label="Tentar de novo"
               onPress={() => sync.retryMutation(id).catch(showStorageFailure)}
             />
-            <Button size="small" variant="secondary" label="Descartar" onPress={discardMutation} />
+            <Button
+              size="small"
+              variant={isPermanentFailure ? 'primary' : 'secondary'}
+              label="Descartar"
+              onPress={discardMutation}
+            />
           </ButtonRow>
         </>
       )}
