@@ -1,6 +1,7 @@
 import { buildDemoAccount } from '@freguesia/dev/demo/demoAccount';
 import { buildEmptyAccount } from '@freguesia/dev/demo/emptyAccount';
 import { seedAccount } from '@freguesia/dev/testing/seedAccount';
+import { waitForErasure } from '@freguesia/dev/testing/waitForErasure';
 import { openSignedIn } from './support/appSession';
 import { expect, test } from './support/fixtures';
 import { listServerDocuments } from './support/serverDocuments';
@@ -60,7 +61,8 @@ test('deleting the account signs out every phone, closes the store and frees the
 
   await expect(secondPhone.getByText('Sua conta foi excluída.')).toBeVisible();
   expect(await (await request.get(getStoreUrl(storeSlug))).text()).toContain('Loja indisponível');
-  await expect.poll(() => listServerDocuments(accountId, 'customers')).toEqual([]);
+  await waitForErasure(accountId);
+  expect(await listServerDocuments(accountId, 'customers')).toEqual([]);
   await signInWithEmail(page, email);
   await expect(page.getByText('Como você se chama?')).toBeVisible();
 });

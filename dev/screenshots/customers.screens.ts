@@ -149,6 +149,7 @@ test('customer merge after a change on another phone', async ({ app, page }) => 
     window.preview.setOnline(true);
   });
   await pressButton(page, 'Resolver');
+  await page.getByText('Agora é um cadastro só').waitFor({ state: 'hidden' });
   await app.capture('customers/merge-failed');
 });
 

@@ -27,7 +27,7 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
   function setMode(nextMode: ProxyMode): void {
     mode = nextMode;
     for (const { client, upstream } of connections) {
-      setPaused(client, mode === 'stalled');
+      setPaused(client, mode === 'stalled' || mode === 'offline');
       setPaused(upstream, mode !== 'online');
       if (mode === 'offline') client.destroy();
     }
