@@ -73,6 +73,7 @@ test('a snooze on one phone is undone on another', async ({ page, openApp, creat
   const { accountId } = await openApp(buildDueAccount(), { path: '/repurchase' });
   const otherPage = await createPage();
   await openSignedIn(otherPage, accountId, { path: '/repurchase' });
+  await expect(getCard(otherPage)).toBeVisible();
 
   await getCard(page).getByRole('button', { name: 'Adiar' }).click();
   await page.getByRole('button', { name: '15 dias' }).click();

@@ -3,7 +3,7 @@ import type { TestContext } from 'node:test';
 import { createFirestoreTransport } from '@freguesia/mobile/adapters/firestoreTransport';
 import type { SyncTransport } from '@freguesia/mobile/lib/sync/syncTransport';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../devSettings';
 import { waitForDelay } from './delay';
 import { startLoopbackProxy } from './loopbackProxy';
@@ -11,6 +11,8 @@ import type { NetworkMode, PhoneNetwork } from './simulationBackend';
 
 /** How long a commit has to reach the emulator before its connection is closed. */
 const REPLY_HOLD_MS = 300;
+/** The emulator can miss a commit that overlaps a listener's attachment. A new stream gets the current documents. */
+const STREAM_RESTART_INTERVAL_MS = 20_000;
 
 /** Connects the real SDK to the Firestore emulator through a proxy of its own. Both end with the test. */
 export async function createEmulatorNetwork(
@@ -45,7 +47,12 @@ export async function createEmulatorNetwork(
       proxy.port,
       isSignedIn ? { mockUserToken: { sub: accountId } } : {},
     );
-    context.after(() => deleteApp(app));
+    const restartStream = (): unknown => Promise.allSettled([disableNetwork(firestore), enableNetwork(firestore)]);
+    const restartTimer = setInterval(restartStream, STREAM_RESTART_INTERVAL_MS);
+    context.after(() => {
+      clearInterval(restartTimer);
+      return deleteApp(app);
+    });
     const transport = createFirestoreTransport(firestore, accountId);
     return {
       ...transport,
