@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { TestContext } from 'node:test';
-import { createFirestoreTransport } from '@freguesia/mobile/adapters/firestoreTransport';
+import { createFirestoreTransport, restartStreams } from '@freguesia/mobile/adapters/firestoreTransport';
 import type { SyncTransport } from '@freguesia/mobile/lib/sync/syncTransport';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../devSettings';
 import { waitForDelay } from './delay';
 import { startLoopbackProxy } from './loopbackProxy';
@@ -47,8 +47,7 @@ export async function createEmulatorNetwork(
       proxy.port,
       isSignedIn ? { mockUserToken: { sub: accountId } } : {},
     );
-    const restartStream = (): unknown => Promise.allSettled([disableNetwork(firestore), enableNetwork(firestore)]);
-    const restartTimer = setInterval(restartStream, STREAM_RESTART_INTERVAL_MS);
+    const restartTimer = setInterval(() => restartStreams(firestore), STREAM_RESTART_INTERVAL_MS);
     context.after(() => {
       clearInterval(restartTimer);
       return deleteApp(app);

@@ -92,6 +92,12 @@ function listenToQuery(changesQuery: Query, { onDocuments, onError }: ListenRequ
   });
 }
 
+/** Closes the streams of `firestore`, and reopens them without a backoff. */
+export function restartStreams(firestore: Firestore): void {
+  // The SDK runs the two calls in order.
+  void Promise.allSettled([disableNetwork(firestore), enableNetwork(firestore)]);
+}
+
 export function createFirestoreTransport(firestore: Firestore, accountId: string): SyncTransport {
   const accountReference = doc(firestore, 'accounts', accountId);
   let isDisconnected = false;
@@ -152,8 +158,7 @@ export function createFirestoreTransport(firestore: Firestore, accountId: string
     },
     reconnect() {
       // In React Native the SDK gets no connectivity events, and its own backoff lasts up to a minute.
-      // It runs the two calls in order.
-      if (isDisconnected) void Promise.allSettled([disableNetwork(firestore), enableNetwork(firestore)]);
+      if (isDisconnected) restartStreams(firestore);
     },
   };
 }
