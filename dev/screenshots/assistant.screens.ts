@@ -4,14 +4,16 @@ function closeSheet(page) {
   return page.getByRole('button', { name: 'Voltar para a tela' }).click({ position: { x: 10, y: 10 } });
 }
 
-test('consent and weekly summary', async ({ app, page }) => {
+test('consent, then the first weekly summary', async ({ app, page }) => {
   await app.open('/profile', { scenario: 'empty' });
   await page.getByRole('switch', { name: /Usar a assistente/ }).click();
   await app.capture('assistant/consent');
   await page.getByRole('button', { name: 'Autorizar' }).click();
   await page.getByRole('button', { name: 'Resumo da semana' }).click();
   await app.capture('assistant/weekly-summary-empty');
+});
 
+test('weekly summary', async ({ app, page }) => {
   await app.open('/profile');
   await page.getByRole('button', { name: 'Resumo da semana' }).click();
   await app.capture('assistant/weekly-summary');

@@ -59,3 +59,23 @@ test('rejected orders', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Resolver' }).waitFor();
   await app.capture('orders/list-failed');
 });
+
+test('conversion of an order that another phone rejected', async ({ app, page }) => {
+  await app.open('/orders');
+  await page.evaluate(() => window.preview.setOnline(false));
+  await page.getByRole('button', { name: /Renata Farias/ }).click();
+  await page.getByRole('button', { name: 'Transformar em venda' }).click();
+  await page.getByRole('button', { name: 'Salvar venda' }).click();
+  await page.getByRole('button', { name: 'Voltar para a tela' }).click({ position: { x: 10, y: 10 } });
+  await page.evaluate(() => {
+    const { server, accountId } = window.preview;
+    server.writeDocument(accountId, 'orders', 'order-renata-farias', { status: 'rejected' });
+    window.preview.setOnline(true);
+  });
+  await page.getByText('Venda não encontrada').waitFor();
+  await page.getByRole('button', { name: 'Voltar' }).last().click();
+  await page.getByRole('heading', { name: /^Pedido n/ }).waitFor();
+  await page.getByRole('button', { name: 'Voltar' }).first().click();
+  await page.getByRole('button', { name: 'Resolver' }).click();
+  await app.capture('orders/conversion-failed');
+});
